@@ -1,0 +1,14 @@
+- {name: Potato chips, group: Snacks, energy_kcal: [350, 650], nouns: [potato chip]}
+- {name: Hard cheese, group: Cheese, energy_kcal: [130, 520], nouns: [cheddar]}
+- {name: Ketchup, group: Condiments, energy_kcal: [20, 200], nouns: [ketchup]}
+- {name: Granola bars, group: Bars, energy_kcal: [280, 560], nouns: [granola bar]}
+- {name: Protein bars, group: Bars, energy_kcal: [230, 580], nouns: [protein bar]}
+- {name: Cold cereal, group: Cereal, energy_kcal: [230, 500], nouns: [cereal]}
+- {name: Cookies, group: Cookies, energy_kcal: [280, 620], nouns: [cookie]}
+- {name: Greek yogurt, group: Dairy, energy_kcal: [40, 200], nouns: [greek yogurt]}
+- {name: Yogurt, group: Dairy, energy_kcal: [30, 200], nouns: [yogurt]}
+- {name: Soda, group: Drinks, energy_kcal: [0, 70], nouns: [soda, cola]}
+- {name: Sandwich bread, group: Bread, energy_kcal: [130, 400], nouns: [bread]}
+- {name: Pasta sauce, group: Sauces, energy_kcal: [20, 180], nouns: [marinara, pasta sauce]}
+- {name: Ice cream, group: Frozen desserts, energy_kcal: [60, 400], nouns: [ice cream]}
+- {name: Nut and seed butters, group: Spreads, energy_kcal: [450, 760], nouns: [peanut butter, almond butter]}
