@@ -1,0 +1,1 @@
+"""Rules that read an ingredient list: allergens, additives and diet tags."""
