@@ -4,7 +4,7 @@ export const colorTokens = {
   card: '#FFFFFF',
   input: '#F1F1F1',
   line: { subtle: '#E6E6E6', strong: '#D4D4D4' },
-  ink: { primary: '#1A1A1A', secondary: '#575757', inverse: '#FFFFFF' },
+  ink: { primary: '#1A1A1A', secondary: '#575757', placeholder: '#6B6B6B', inverse: '#FFFFFF' },
   brand: { action: '#237227', dark: '#1C4B1F', tint: '#E0F8E0', accent: '#A5E8AA' },
   green: { dot: '#1E8E3E', fill: '#EAF7EE', text: '#1C4B1F', line: '#C5E8CC' },
   amber: { dot: '#F5A800', fill: '#FEF5E7', text: '#7C380B', line: '#F7DDAE' },
@@ -36,4 +36,4 @@ export const fontSizeTokens = {
 
 export const radiusTokens = { thumbnail: 12, input: 14, card: 16, bar: 20, sheet: 32 } as const;
 
-export const spacingTokens = { gutter: 16, touch: 44 } as const;
+export const spacingTokens = { gutter: 16, stack: 12, touch: 44 } as const;

@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { TONE_STYLES, type Tone } from '@/shared/constants/tones';
+import { mergeClassNames } from '@/shared/lib/mergeClassNames';
+
+import { AppText } from './AppText';
+import { Illustration, type IllustrationSource } from './Illustration';
+
+interface EmptyStateProps extends PropsWithChildren {
+  illustration: IllustrationSource;
+  title: string;
+  message?: string;
+  tone?: Tone;
+}
+
+/** Explains why there is no content; `children` are its buttons. Render it in a scroll view. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  tone = 'green',
+  children,
+}: EmptyStateProps) {
+  return (
+    <View className="items-center gap-2 px-gutter pb-6 pt-12">
+      <View
+        className={mergeClassNames(
+          'mb-3 size-32 items-center justify-center rounded-full',
+          TONE_STYLES[tone].fillClassName,
+        )}
+      >
+        <Illustration source={illustration} size={68} />
+      </View>
+      <AppText variant="headline" className="text-center">
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText color="secondary" className="text-center">
+          {message}
+        </AppText>
+      )}
+      <View className="mt-3 min-w-56 max-w-full gap-2.5">{children}</View>
+    </View>
+  );
+}
