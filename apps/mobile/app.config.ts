@@ -20,6 +20,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera up to Android 9.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

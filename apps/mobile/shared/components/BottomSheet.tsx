@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
+import { LegacyScrollView } from 'react-native-gesture-handler';
 
 import { colorTokens, radiusTokens } from '@/shared/constants/tokens';
 
@@ -13,6 +14,20 @@ interface BottomSheetProps extends PropsWithChildren {
   /** A row of buttons that stays visible below the scrolled content. */
   footer?: ReactNode;
 }
+
+// The sheet library's own ScrollView passes `simultaneousHandlers`, which in Gesture Handler 3 only
+// the legacy component reads. Without it, the sheet's drag gesture competes with scrolling.
+/* eslint-disable @typescript-eslint/no-deprecated */
+function SheetScrollView({ children }: PropsWithChildren) {
+  const scrollHandlers = useScrollHandlers<LegacyScrollView>();
+
+  return (
+    <LegacyScrollView bounces={false} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
+      <View className="gap-3 px-gutter pb-4 pt-2">{children}</View>
+    </LegacyScrollView>
+  );
+}
+/* eslint-enable @typescript-eslint/no-deprecated */
 
 /** The frame of a sheet that is listed in the sheet registry. */
 export function BottomSheet({ title, footer, children }: BottomSheetProps) {
@@ -42,9 +57,7 @@ export function BottomSheet({ title, footer, children }: BottomSheetProps) {
         </AppText>
         <IconButton icon={X} accessibilityLabel="Close" onPress={() => sheetRef.current?.hide()} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ flexShrink: 1 }}>
-        <View className="gap-3 px-gutter pb-4 pt-2">{children}</View>
-      </ScrollView>
+      <SheetScrollView>{children}</SheetScrollView>
       {footer !== undefined && (
         <View className="flex-row gap-2.5 border-t border-line-subtle px-gutter py-3">
           {footer}

@@ -1,8 +1,10 @@
+import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
 import satelliteAntenna from '@iconify-icons/fluent-emoji-flat/satellite-antenna';
 import warning from '@iconify-icons/fluent-emoji-flat/warning';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
-import { HttpRequestError } from '@/shared/lib/http/HttpRequestError';
+import { hasHttpStatus, HttpRequestError } from '@/shared/lib/http/HttpRequestError';
+import { navigateBack } from '@/shared/lib/navigateBack';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -15,6 +17,18 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const retryButton = <Button label="Retry" icon={RotateCw} onPress={onRetry} />;
 
+  if (hasHttpStatus(error, 404)) {
+    return (
+      <EmptyState
+        illustration={magnifyingGlass}
+        tone="neutral"
+        title="Nothing here"
+        message={error.message}
+      >
+        <Button label="Go back" onPress={navigateBack} />
+      </EmptyState>
+    );
+  }
   if (error instanceof HttpRequestError && error.kind === 'offline') {
     return (
       <EmptyState

@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getProduct, type Product } from '@/shared/lib/generated';
+import { getProduct, type ProductResponse } from '@/shared/lib/generated';
 import { queryKeys } from '@/shared/lib/query/queryKeys';
 
-export function useProduct(productId: string): UseQueryResult<Product> {
+export function useProduct(productId: string): UseQueryResult<ProductResponse> {
   return useQuery({
     queryKey: queryKeys.product(productId),
     queryFn: async ({ signal }) =>
