@@ -1,0 +1,45 @@
+"""A parallel map whose memory use does not depend on the length of its input."""
+
+import multiprocessing
+import os
+import signal
+from collections import deque
+from collections.abc import Callable, Iterable, Iterator
+from concurrent.futures import Future, ProcessPoolExecutor
+from threading import Thread
+from typing import TypeVar
+
+MAX_WORKER_COUNT = 3
+PENDING_TASKS_PER_WORKER = 2
+
+InputT = TypeVar("InputT")
+OutputT = TypeVar("OutputT")
+
+
+def map_in_workers(
+    function: Callable[[InputT], OutputT], inputs: Iterable[InputT]
+) -> Iterator[OutputT]:
+    """Yield `function(input)` in order. Unlike Executor.map, it reads `inputs` on demand."""
+    worker_count = min(MAX_WORKER_COUNT, os.cpu_count() or 1)
+    # A forked worker would inherit the database socket and keep the transaction open.
+    spawn_context = multiprocessing.get_context("spawn")
+    pending: deque[Future[OutputT]] = deque()
+    with ProcessPoolExecutor(worker_count, spawn_context, _initialize_worker) as executor:
+        for task_input in inputs:
+            pending.append(executor.submit(function, task_input))
+            if len(pending) >= worker_count * PENDING_TASKS_PER_WORKER:
+                yield pending.popleft().result()
+        while pending:
+            yield pending.popleft().result()
+
+
+def _initialize_worker() -> None:
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    Thread(target=_exit_with_parent, daemon=True).start()
+
+
+def _exit_with_parent() -> None:
+    """End this worker when the parent is killed; the executor would leave it waiting forever."""
+    if parent := multiprocessing.parent_process():
+        parent.join()
+        os._exit(1)

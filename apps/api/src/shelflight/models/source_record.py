@@ -1,0 +1,20 @@
+from datetime import date
+from typing import Any
+
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shelflight.models.base import Base
+from shelflight.nutrition.enums import DataSource
+
+
+class SourceRecord(Base):
+    """What one source last said about one barcode. A product is derived from all its records."""
+
+    __tablename__ = "source_records"
+
+    barcode: Mapped[str] = mapped_column(primary_key=True)
+    source: Mapped[DataSource] = mapped_column(primary_key=True)
+    label_date: Mapped[date | None]
+    # A serialized catalog_import.records.ProductRecord.
+    record: Mapped[dict[str, Any]] = mapped_column(JSONB)
