@@ -1,0 +1,66 @@
+import shoppingCart from '@iconify-icons/fluent-emoji-flat/shopping-cart';
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+
+import { SessionExpiredNotice } from '@/modules/session/components/SessionExpiredNotice';
+import { useDefaultExclusions, useHasActiveSession } from '@/modules/session/stores/sessionStore';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { QueryList } from '@/shared/components/QueryList';
+import { TabScreenTitle } from '@/shared/components/TabScreenTitle';
+
+import { useItemDeletion } from '../hooks/useItemDeletion';
+import { useShoppingList } from '../hooks/useShoppingList';
+import { enqueueCheck } from '../stores/checkQueueStore';
+import { CartProgressBar } from './CartProgressBar';
+import { ClearCheckedButton } from './ClearCheckedButton';
+import { ShoppingListRow } from './ShoppingListRow';
+
+function EmptyShoppingList() {
+  return (
+    <EmptyState
+      illustration={shoppingCart}
+      title="Your list is empty — add foods from any product page."
+    >
+      <Button label="Find foods" icon={Search} onPress={() => router.navigate('/')} />
+    </EmptyState>
+  );
+}
+
+export function MemberShoppingList({ userId }: { userId: string }) {
+  const { query, items } = useShoppingList(userId);
+  const itemDeletion = useItemDeletion();
+  const avoidedAllergens = useDefaultExclusions();
+  const hasActiveSession = useHasActiveSession();
+  const itemCount = items?.length ?? 0;
+  const checkedCount = items?.filter((item) => item.checked).length ?? 0;
+
+  return (
+    <>
+      <TabScreenTitle
+        title="Shopping list"
+        subtitle={itemCount > 0 ? `${checkedCount} of ${itemCount} in your cart` : undefined}
+      >
+        {checkedCount > 0 && <ClearCheckedButton checkedCount={checkedCount} />}
+      </TabScreenTitle>
+      {itemCount > 0 && <CartProgressBar checkedCount={checkedCount} itemCount={itemCount} />}
+      <QueryList
+        query={query}
+        items={items}
+        getItemKey={(item) => item.id}
+        header={hasActiveSession ? null : <SessionExpiredNotice />}
+        emptyState={<EmptyShoppingList />}
+        renderItem={(item) => (
+          // The key keeps a recycled row from inheriting another item's swipe or pending quantity.
+          <ShoppingListRow
+            key={item.id}
+            item={item}
+            avoidedAllergens={avoidedAllergens}
+            onCheckedChange={(checked) => enqueueCheck({ userId, itemId: item.id, checked })}
+            onDelete={() => itemDeletion.mutate(item.id)}
+          />
+        )}
+      />
+    </>
+  );
+}

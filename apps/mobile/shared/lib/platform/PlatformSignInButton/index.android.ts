@@ -1,0 +1,1 @@
+export { GoogleButton as PlatformSignInButton } from './GoogleButton';

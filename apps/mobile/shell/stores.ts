@@ -1,0 +1,18 @@
+import type { StoreApi } from 'zustand';
+
+import { useSessionStore } from '@/modules/session/stores/sessionStore';
+import { useCheckQueueStore } from '@/modules/shopping-list/stores/checkQueueStore';
+
+/** Loaded from the device before the first screen renders. */
+const persistedStores = [useSessionStore, useCheckQueueStore];
+
+/** Reset when an account leaves the device, because they reveal what that person avoids. */
+const privateStores: Pick<StoreApi<object>, 'setState' | 'getInitialState'>[] = [];
+
+export async function hydrateStores(): Promise<void> {
+  await Promise.all(persistedStores.map(async (store) => store.persist.rehydrate()));
+}
+
+export function resetPrivateStores(): void {
+  for (const store of privateStores) store.setState(store.getInitialState(), true);
+}
