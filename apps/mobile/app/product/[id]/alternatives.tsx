@@ -1,0 +1,1 @@
+export { AlternativesScreen as default } from '@/modules/alternatives/components/AlternativesScreen';

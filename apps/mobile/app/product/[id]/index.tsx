@@ -1,0 +1,1 @@
+export { ProductScreen as default } from '@/modules/product-details/components/ProductScreen';

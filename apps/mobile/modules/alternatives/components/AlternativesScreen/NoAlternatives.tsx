@@ -1,0 +1,66 @@
+import label from '@iconify-icons/fluent-emoji-flat/label';
+import shield from '@iconify-icons/fluent-emoji-flat/shield';
+import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
+
+import { useOpenDietaryFilters } from '@/modules/filters/hooks/useOpenDietaryFilters';
+import { AddToListButton } from '@/modules/shopping-list/components/AddToListButton';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { formatCount } from '@/shared/lib/formatting';
+import type { AlternativesResponse, ProductSummary } from '@/shared/lib/generated';
+import { navigateBack } from '@/shared/lib/navigateBack';
+
+const ALREADY_HEALTHIEST_TEXT = 'This is already among the healthiest in its category.';
+
+interface NoAlternativesProps {
+  original: ProductSummary;
+  response: AlternativesResponse;
+}
+
+export function NoAlternatives({
+  original,
+  response: { emptyReason, excludedProductCount },
+}: NoAlternativesProps) {
+  const openDietaryFilters = useOpenDietaryFilters();
+
+  if (emptyReason === 'already_healthiest') {
+    return (
+      <EmptyState
+        illustration={trophy}
+        title={ALREADY_HEALTHIEST_TEXT}
+        message={`We found nothing in “${original.category}” with a lower score.`}
+      >
+        <AddToListButton productId={original.id} />
+      </EmptyState>
+    );
+  }
+
+  if (emptyReason === 'filtered_out') {
+    const verb = excludedProductCount === 1 ? 'is' : 'are';
+    return (
+      <EmptyState
+        illustration={shield}
+        tone="neutral"
+        title={`${formatCount(excludedProductCount, 'healthier option')} ${verb} hidden by your filters`}
+        message={`Compared with the foods that remain: ${ALREADY_HEALTHIEST_TEXT}`}
+      >
+        <Button label="Change filters" variant="secondary" onPress={openDietaryFilters} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <EmptyState
+      illustration={label}
+      tone="amber"
+      title="This label is too incomplete to compare"
+      message={
+        original.category === null
+          ? 'We can’t tell which foods it is similar to. Try searching for one.'
+          : 'Its fat, sugar or sodium is missing, so its score may be too low. Check the pack.'
+      }
+    >
+      <Button label="Go back" variant="secondary" onPress={navigateBack} />
+    </EmptyState>
+  );
+}
