@@ -1,38 +1,26 @@
 """Detection of questionable additives."""
 
-from dataclasses import dataclass
+from shelflight.nutrition.ingredients.list_structure import get_word
+from shelflight.nutrition.ingredients.parser import parse_text
+from shelflight.nutrition.ingredients.term_matcher import TermMatcher
+from shelflight.nutrition.ingredients.term_tables import ADDITIVES, Additive
 
-from shelflight.nutrition.data_files import load_data_file
-from shelflight.nutrition.ingredients.phrase_matcher import PhraseMatcher
-from shelflight.nutrition.ingredients.tokenizer import tokenize_text
-from shelflight.nutrition.ingredients.words import expand_pattern
-
-
-@dataclass(frozen=True, slots=True)
-class Additive:
-    code: str
-    name: str
-    concern: str
-    terms: tuple[str, ...]
-
-
-_ADDITIVES = {
-    entry.code: entry for entry in load_data_file(__package__, "additives.yaml", list[Additive])
-}
-_MATCHER = PhraseMatcher(
-    {
-        phrase: code
-        for code, additive in _ADDITIVES.items()
-        for pattern in additive.terms
-        for phrase in expand_pattern(pattern)
-    }
-)
+_ADDITIVES_BY_CODE = {additive.code: additive for additive in ADDITIVES}
+_MATCHER = TermMatcher(ADDITIVES)
 
 
 def detect_additive_codes(ingredients: str) -> list[str]:
-    matches = _MATCHER.find_matches(tokenize_text(ingredients))
-    return list(dict.fromkeys(match.value for match in matches))
+    """Return the distinct codes of the additives in `ingredients`, in label order."""
+    text = parse_text(ingredients)
+    codes = [
+        additive.code
+        for start, _, additive in _MATCHER.find_matches(text)
+        # "Vitamin E 250 mg" is not an E-number.
+        if get_word(text.words, start - 1) != "vitamin"
+    ]
+    return list(dict.fromkeys(codes))
 
 
 def get_additive(code: str) -> Additive:
-    return _ADDITIVES[code]
+    """Return the additive of a code from `detect_additive_codes`."""
+    return _ADDITIVES_BY_CODE[code]

@@ -1,42 +1,40 @@
 """Longest-match search for phrases in a sequence of words."""
 
-from collections.abc import Mapping
-from typing import Generic, NamedTuple, TypeVar
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import Generic, TypeVar
 
 from shelflight.nutrition.ingredients.words import Words
 
 ValueT = TypeVar("ValueT")
 
 
-class PhraseMatch(NamedTuple, Generic[ValueT]):
-    """The value of the phrase `words[start:end]`."""
-
-    start: int
-    end: int
-    value: ValueT
-
-
 class PhraseMatcher(Generic[ValueT]):
-    def __init__(self, values_by_phrase: Mapping[Words, ValueT]) -> None:
+    def __init__(self, entries: Iterable[tuple[Iterable[Words], ValueT]]) -> None:
+        """Index `entries` of phrases and their value. A phrase can occur in several entries."""
+        values_by_phrase: defaultdict[Words, list[ValueT]] = defaultdict(list)
+        for phrases, value in entries:
+            for phrase in phrases:
+                values_by_phrase[phrase].append(value)
         self._values_by_phrase = dict(values_by_phrase)
         self._first_words = {phrase[0] for phrase in values_by_phrase}
         self._prefixes = {
             phrase[:length] for phrase in values_by_phrase for length in range(1, len(phrase))
         }
 
-    def find_matches(self, words: Words) -> list[PhraseMatch[ValueT]]:
-        """Return non-overlapping matches in order: the longest phrase at each leftmost start."""
+    def find_matches(self, words: Words) -> list[tuple[int, int, ValueT]]:
+        """Return (start, end, value) for each value of each leftmost longest phrase, in order."""
         matches = []
+        first_words = self._first_words
         end = 0
-        for start, word in enumerate(words):
-            if word in self._first_words and start >= end:
-                end = self._find_phrase_end(words, start)
-                if end > start:
-                    value = self._values_by_phrase[words[start:end]]
-                    matches.append(PhraseMatch(start, end, value))
+        for start in [index for index, word in enumerate(words) if word in first_words]:
+            if start >= end:
+                end = self.find_phrase_end(words, start)
+                for value in self._values_by_phrase.get(words[start:end], ()):
+                    matches.append((start, end, value))
         return matches
 
-    def _find_phrase_end(self, words: Words, start: int) -> int:
+    def find_phrase_end(self, words: Words, start: int) -> int:
         """Return the end index of the longest phrase at `start`, or `start` if there is none."""
         phrase_end = start
         for end in range(start + 1, len(words) + 1):

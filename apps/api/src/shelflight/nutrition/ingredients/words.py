@@ -1,55 +1,65 @@
 """The normal form of words, shared by label text and term tables."""
 
-import re
 from itertools import product
 
 from anyascii import anyascii
 
+Words = tuple[str, ...]
+
 COMMA = ","
+SEMICOLON = ";"
 PERIOD = "."
 COLON = ":"
 OPENING_BRACKET = "("
 CLOSING_BRACKET = ")"
+PERCENTAGE = "%"
+DELIMITERS = frozenset({COMMA, SEMICOLON, PERIOD, COLON, OPENING_BRACKET, CLOSING_BRACKET})
 
-Words = tuple[str, ...]
-
-# The only group captures a token. The alternatives outside it consume text without meaning.
-TOKEN_PATTERN = re.compile(
-    r"""
-    \s*(?:
-        \(\s*\d+(?:[.,]\d+)?\s*%\s*\) | \d*[.,]?\d+\s*%  # percentage
-        | </?[a-zA-Z][^<>]{0,80}> | &\#?\w{2,6};         # HTML tag or entity
-        | ['’`][sS]\b                                    # possessive
-        | \.(?=\s?\d)                                    # decimal point, or "No. 40"
-        | ([^\W\d_]+(?:[\u0300-\u036f\u00ad\u200b]+[^\W\d_]*)* | \d+ | [][(){},;:.!&/*])
-    )
-    """,
-    re.VERBOSE,
-)
 _CANONICAL_SYMBOLS = {
-    "[": OPENING_BRACKET,
-    "{": OPENING_BRACKET,
-    "]": CLOSING_BRACKET,
-    "}": CLOSING_BRACKET,
-    ";": COMMA,
+    **dict.fromkeys("[{", OPENING_BRACKET),
+    **dict.fromkeys("]}", CLOSING_BRACKET),
+    # anyascii transliterates bullets to "*" and dashes to "-".
+    **dict.fromkeys("*-|", COMMA),
+    **dict.fromkeys("&+", "and"),
+    "&amp;": "and",
     "!": PERIOD,
-    "&": "and",
 }
 
 
 def normalize_word(token: str) -> str:
-    """Return `token` in lowercase ASCII, with a form that its singular and plural share."""
+    """Return `token` in lowercase ASCII, in a form that its singular and plural share."""
     word = anyascii(token).lower()
+    if PERCENTAGE in word:
+        return PERCENTAGE
+    return _CANONICAL_SYMBOLS.get(word) or _remove_inflection(word)
+
+
+def _remove_inflection(word: str) -> str:
     if len(word) <= 3:
-        return _CANONICAL_SYMBOLS.get(word, word)
-    if word.endswith(("oes", "shes", "sses", "xes")):
+        return word
+    if len(word) > 5 and word.endswith(("oes", "shes", "sses", "xes")):
         return word[:-2]
     if word.endswith("s") and not word.endswith(("ss", "us")):
         word = word[:-1]
-    return word[:-2] + "y" if word.endswith("ie") and len(word) > 4 else word
+    # "cookie(s)" and "anchovies" end alike, and so do "brioche(s)" and "peaches".
+    if len(word) > 4 and word.endswith("ie"):
+        return word[:-2] + "y"
+    return word[:-1] if word.endswith("che") else word
 
 
-def expand_pattern(pattern: str) -> list[Words]:
-    """Expand a term table pattern into phrases: "red|blue 2" is "red 2" and "blue 2"."""
-    alternatives = [part.split("|") for part in pattern.split()]
-    return [tuple(map(normalize_word, phrase)) for phrase in product(*alternatives)]
+def parse_patterns(text: str) -> frozenset[Words]:
+    """Expand the patterns in `text`, which are separated by a comma and a space, into phrases.
+
+    "|" separates alternative words and a final "?" makes a word optional: "red|blue no? 2" is
+    "red 2", "red no 2", "blue 2" and "blue no 2".
+    """
+    return frozenset(
+        tuple(normalize_word(word) for word in phrase if word)
+        for pattern in text.split(", ")
+        for phrase in product(*(part.replace("?", "|").split("|") for part in pattern.split()))
+    )
+
+
+def parse_words(text: str) -> frozenset[str]:
+    """Normalize the words in `text`, which are separated by whitespace."""
+    return frozenset(map(normalize_word, text.split()))

@@ -1,0 +1,94 @@
+"""Search for the terms of a table that their context does not cancel."""
+
+from collections.abc import Iterable
+from typing import Generic, TypeVar
+
+from shelflight.nutrition.ingredients.list_structure import (
+    find_item_range,
+    find_open_brackets,
+    get_sub_ingredients,
+    get_word,
+)
+from shelflight.nutrition.ingredients.parser import ParsedText
+from shelflight.nutrition.ingredients.phrase_matcher import PhraseMatcher
+from shelflight.nutrition.ingredients.term_tables import Claim, TermGroup
+from shelflight.nutrition.ingredients.words import COMMA, DELIMITERS, OPENING_BRACKET
+
+GroupT = TypeVar("GroupT", bound=TermGroup)
+
+# "Vegan chocolate and milk" is one item but two ingredients.
+_INGREDIENT_DELIMITERS = DELIMITERS | {"and", "or", "with", "in", "on", "contain"}
+# The words allowed between a term and its sub-ingredients: "cookie dough pieces 5% (...)". A later
+# bracket belongs to another ingredient of a list that lacks commas.
+_MAX_BRACKET_DISTANCE = 3
+
+
+class TermMatcher(Generic[GroupT]):
+    def __init__(self, groups: Iterable[GroupT]) -> None:
+        self._phrase_matcher = PhraseMatcher((group.terms, group) for group in groups)
+
+    def find_matches(
+        self, text: ParsedText, product_claims: frozenset[Claim] = frozenset()
+    ) -> list[tuple[int, int, GroupT]]:
+        """Return (start, end, group) for each term of `text` that applies, in order."""
+        return [
+            (start, end, group)
+            for start, end, group in self._phrase_matcher.find_matches(text.words)
+            if not (
+                end - 1 in text.negated_indices
+                or (group.substitutes and _follows_substitute(text, start, group))
+                or (group.is_composite and _has_sub_ingredients(text, end, group))
+                or (text.claims and _has_cancelling_claim(text, start, group))
+                or (group.inherits_claims and group.cancelling_claims & product_claims)
+            )
+        ]
+
+
+def _follows_substitute(text: ParsedText, start: int, group: TermGroup) -> bool:
+    # Allergen statements often lack commas: "Contains soy milk wheat".
+    is_listed = start in text.allergen_list_indices
+    return get_word(text.words, start - 1) in group.substitutes and not is_listed
+
+
+def _has_sub_ingredients(text: ParsedText, end: int, group: TermGroup) -> bool:
+    item_end = find_item_range(text.words, end - 1, _INGREDIENT_DELIMITERS).stop
+    if item_end - end > _MAX_BRACKET_DISTANCE:
+        return False
+    sub_ingredients = [
+        word
+        for index, word in enumerate(get_sub_ingredients(text.words, item_end), item_end + 1)
+        if index not in text.precautionary_indices
+    ]
+    return not (group.substitutes or {COMMA}).isdisjoint(sub_ingredients)
+
+
+def _has_cancelling_claim(text: ParsedText, term_index: int, group: TermGroup) -> bool:
+    return any(
+        _is_claim_on(text, term_index, start, end)
+        or (group.inherits_claims and _is_claim_inherited(text, term_index, start, end))
+        for start, end, claim in text.claims
+        if claim in group.cancelling_claims
+    )
+
+
+def _is_claim_on(text: ParsedText, index: int, claim_start: int, claim_end: int) -> bool:
+    """Tell whether a claim qualifies the word at `index`: "vegan cheese", "cheese (vegan)"."""
+    words = text.words
+    ingredient = find_item_range(words, index, _INGREDIENT_DELIMITERS)
+    return ingredient.start <= claim_start <= index or (
+        get_word(words, ingredient.stop) == OPENING_BRACKET
+        and find_item_range(words, claim_start).start == ingredient.stop + 1
+        and get_word(words, claim_end) in DELIMITERS
+    )
+
+
+def _is_claim_inherited(text: ParsedText, index: int, claim_start: int, claim_end: int) -> bool:
+    """Tell whether a claim qualifies the whole list, or an ingredient that encloses `index`."""
+    words = text.words
+    if get_word(words, claim_end) in DELIMITERS and not find_open_brackets(words, claim_start):
+        return True
+    return any(
+        _is_claim_on(text, bracket_index - 1, claim_start, claim_end)
+        for bracket_index in find_open_brackets(words, index)
+        if bracket_index > 0
+    )
