@@ -1,0 +1,52 @@
+"""Application of a curator's update to a label."""
+
+from dataclasses import replace
+from typing import TypeVar
+
+from shelflight.core.errors import InvalidInputError
+from shelflight.curation.products.schemas import ProductUpdate
+from shelflight.nutrition.label import NutrientValues, ProductLabel
+from shelflight.nutrition.servings import convert_to_per_100g
+
+ValueT = TypeVar("ValueT")
+
+
+def apply_update(label: ProductLabel, update: ProductUpdate) -> ProductLabel:
+    has_serving_size = "serving_size_g" in update.model_fields_set
+    serving_size = update.serving_size_g if has_serving_size else label.serving_size
+    return replace(
+        label,
+        name=_coalesce(update.name, label.name),
+        brand=_coalesce(update.brand, label.brand),
+        assigned_category=_coalesce(update.category, label.assigned_category),
+        ingredients=_coalesce(update.ingredients, label.ingredients),
+        serving_size=serving_size,
+        serving_unit=_coalesce(update.serving_unit, label.serving_unit),
+        per_100g=_coalesce(_read_nutrients(update, serving_size), label.per_100g),
+        declared_allergens=frozenset(
+            _coalesce(update.declared_allergens, list(label.declared_allergens))
+        ),
+        declared_trace_allergens=frozenset(
+            _coalesce(update.declared_trace_allergens, list(label.declared_trace_allergens))
+        ),
+        has_electrolyte_tag=_coalesce(update.has_electrolyte_tag, label.has_electrolyte_tag),
+    )
+
+
+def _coalesce(new_value: ValueT | None, current_value: ValueT) -> ValueT:
+    return current_value if new_value is None else new_value
+
+
+def _read_nutrients(update: ProductUpdate, serving_size: float | None) -> NutrientValues | None:
+    """Return the update's values per 100 g, or None if it has no nutrition table."""
+    if update.per_serving is None:
+        return NutrientValues(**update.per_100g.model_dump()) if update.per_100g else None
+    if update.per_100g is not None:
+        raise InvalidInputError(
+            "ambiguous_nutrients", "Enter nutrients per serving or per 100 g, not both."
+        )
+    if serving_size is None:
+        raise InvalidInputError(
+            "serving_size_required", "Enter the serving size to use values per serving."
+        )
+    return convert_to_per_100g(NutrientValues(**update.per_serving.model_dump()), serving_size)
