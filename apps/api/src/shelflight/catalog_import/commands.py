@@ -1,3 +1,4 @@
+import signal
 from collections import Counter
 from collections.abc import Callable, Iterable
 from concurrent.futures import BrokenExecutor
@@ -48,6 +49,8 @@ def import_open_food_facts(
 
 def _run_import(source: DataSource, read_records: RecordReader) -> None:
     database_url = load_settings().database_url
+    # Handle termination like Ctrl+C: cancel the running statement and report the rollback.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with _create_progress() as progress, open_command_session(database_url) as session:
         context = ImportContext(session, progress)
         _load_or_exit(context, source, read_records(context))

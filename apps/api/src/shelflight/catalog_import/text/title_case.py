@@ -44,7 +44,7 @@ def _capitalize_word(word: str) -> str:
         return spelling
     if initialism := _INITIALISM.fullmatch(lower_word):
         return initialism[1].upper() + (initialism[2] or "")
-    if not (word.islower() or word.removesuffix("'s").isupper()):
+    if not (word.islower() or word.istitle() or word.removesuffix("'s").isupper()):
         return word
     capitalized: str = titlecase(lower_word)
     return capitalized[0].upper() + capitalized[1:]
