@@ -1,4 +1,5 @@
 import { initializeCrashReporting, reportError } from '@/shared/lib/platform/crashReporting';
+import { deviceCamera } from '@/shared/lib/platform/deviceCamera';
 import { PlatformSignInButton } from '@/shared/lib/platform/PlatformSignInButton';
 import { secureTokenStorage } from '@/shared/lib/platform/secureTokenStorage';
 import { readAppConfig } from '@/shared/lib/readAppConfig';
@@ -12,5 +13,6 @@ registerApp({
   apiUrl,
   tokenStorage: secureTokenStorage,
   SignInButton: PlatformSignInButton,
+  camera: deviceCamera,
   reportError,
 });

@@ -1,5 +1,6 @@
 import { registerApp } from '@/shell/registerApp';
 
+import { devCamera } from './camera/devCamera';
 import { devTokenStorage } from './devTokenStorage';
 import { getDevApiUrl } from './getDevApiUrl';
 import { TestLoginPicker } from './TestLoginPicker';
@@ -8,5 +9,6 @@ registerApp({
   apiUrl: getDevApiUrl(),
   tokenStorage: devTokenStorage,
   SignInButton: TestLoginPicker,
+  camera: devCamera,
   reportError: console.error,
 });

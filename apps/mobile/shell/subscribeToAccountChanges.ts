@@ -1,11 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { useSessionStore } from '@/modules/session/stores/sessionStore';
+import { abortPendingWrites } from '@/shared/lib/http/configureHttpClient';
 
 import { resetPrivateStores } from './stores';
 
 function clearAccountData(queryClient: QueryClient, userId: string): void {
+  // A write of several steps would otherwise continue with the next account's token.
+  abortPendingWrites();
   resetPrivateStores();
+  void Image.clearMemoryCache();
   // Public queries go too: their keys hold the account's searches and exclusions. Those that are
   // on screen are reset instead of removed, so that they load again.
   queryClient.removeQueries({

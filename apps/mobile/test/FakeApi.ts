@@ -1,4 +1,5 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { Platform } from 'react-native';
 
 import type { UserResponse } from '@/shared/lib/generated';
 
@@ -22,6 +23,10 @@ export class FakeApiError extends Error {
   }
 }
 
+function waitForDuration(milliseconds: number | undefined) {
+  return new Promise((resolve) => setTimeout(resolve, milliseconds));
+}
+
 /** Matches "GET /products/1" against "GET /products/:id". Returns the parameters, or null. */
 function matchRoute(pattern: string, requestLine: string) {
   const match = new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(requestLine);
@@ -31,6 +36,8 @@ function matchRoute(pattern: string, requestLine: string) {
 /** An in-memory server behind the app's real HTTP client. Tests add the routes that they need. */
 export class FakeApi {
   network: NetworkState = 'online';
+  /** The delay between the server handling a request and the app receiving the response. */
+  latencyMs = 0;
   /** Accounts by id. An account's id is also its identity token. */
   readonly users = new Map<string, UserResponse>();
   private readonly userIdsByToken = new Map<string, string>();
@@ -83,15 +90,15 @@ export class FakeApi {
       .map(({ request }) => request);
   }
 
-  /** The axios adapter. It fails with the same error codes as axios's XMLHttpRequest adapter. */
+  /** The axios adapter. It fails with the error codes that each platform produces. */
   readonly handleRequest = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
     if (this.network === 'timeout') {
-      await new Promise((resolve) => setTimeout(resolve, config.timeout));
-      const code = config.transitional?.clarifyTimeoutError ? 'ETIMEDOUT' : 'ECONNABORTED';
-      throw new AxiosError(`timeout of ${config.timeout}ms exceeded`, code, config);
+      await waitForDuration(config.timeout);
+      throw new AxiosError('Timeout', Platform.OS === 'ios' ? 'ETIMEDOUT' : 'ERR_NETWORK', config);
     }
     if (this.network !== 'online') throw new AxiosError('Network Error', 'ERR_NETWORK', config);
 
+    const { latencyMs } = this;
     const response = { config, headers: {}, statusText: '' };
     try {
       return { ...response, status: 200, data: JSON.stringify(await this.dispatchRequest(config)) };
@@ -100,6 +107,8 @@ export class FakeApi {
       const { status, code, message } = error;
       const data = { error: code, message };
       throw new AxiosError(message, 'ERR_BAD_REQUEST', config, null, { ...response, status, data });
+    } finally {
+      if (latencyMs > 0) await waitForDuration(latencyMs);
     }
   };
 

@@ -6,6 +6,8 @@ import type {
   TokenStorage,
 } from '@/shared/lib/platform/platformServices';
 
+import { createFakeCamera } from './fakeCamera';
+
 export function createFakeTokenStorage(initialToken: string | null): TokenStorage {
   let storedToken = initialToken;
   function storeToken(token: string | null) {
@@ -26,6 +28,7 @@ export function createFakeServices(requestCredential: CredentialRequest): Platfo
     SignInButton: ({ onPress }) => (
       <Button title="Platform sign-in" onPress={() => onPress(requestCredential)} />
     ),
+    camera: createFakeCamera(),
     reportError: jest.fn(),
   };
 }

@@ -2,6 +2,7 @@ import type {
   NutrientTable,
   ProductResponse,
   ProductSummary,
+  SearchPage,
   UserResponse,
 } from '@/shared/lib/generated';
 
@@ -84,4 +85,22 @@ export function buildProduct(overrides: Partial<ProductResponse> = {}): ProductR
 
 export function buildPage<Item>(items: Item[], { page = 1, hasNextPage = false } = {}) {
   return { items, page, hasNextPage };
+}
+
+export function buildSearchPage(items: ProductSummary[]): SearchPage {
+  return {
+    ...buildPage(items),
+    appliedFilters: {
+      exclude: [],
+      diet: [],
+      tags: [],
+      proteinMin: null,
+      sugarMax: null,
+      sodiumMax: null,
+      include: [],
+      omit: [],
+    },
+    correctedQuery: null,
+    keywords: '',
+  };
 }

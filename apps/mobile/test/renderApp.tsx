@@ -30,6 +30,12 @@ export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
+/** Returns every AsyncStorage entry, once pending writes have finished. */
+export async function readStorage() {
+  await advanceTime(CACHE_WRITE_DELAY_MS);
+  return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) as [string, string][];
+}
+
 /** Puts memory in the state of a new process, on a device that has stored `entries`. */
 async function resetProcess(entries: [string, string][]) {
   resetAllStores();
@@ -97,11 +103,10 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
     /** Ends the process and launches again. Only AsyncStorage and the token storage survive. */
     async restart(initialUrl = url) {
-      await advanceTime(CACHE_WRITE_DELAY_MS);
-      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      const entries = await readStorage();
       await view.unmount();
       jest.clearAllTimers();
-      await resetProcess(entries as [string, string][]);
+      await resetProcess(entries);
       view = await launchApp(services, initialUrl);
     },
   };

@@ -12,12 +12,11 @@ export function useSignOut(userId: string): () => void {
   const queuedChecks = useQueuedChecks(userId);
 
   return () => {
-    if (token) {
-      // The header is explicit because the store no longer has the token when the call is sent.
-      void deleteSession({ headers: { Authorization: `Bearer ${token}` }, throwOnError: false });
-    }
     removeQueuedChecks(queuedChecks);
     endSession();
     showToast('Signed out');
+    if (token) {
+      void deleteSession({ headers: { Authorization: `Bearer ${token}` }, throwOnError: false });
+    }
   };
 }

@@ -3,6 +3,7 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { isCancel } from 'axios';
 
 import type { UserResponse } from '@/shared/lib/generated';
 import { showErrorToast } from '@/shared/lib/toast';
@@ -17,9 +18,13 @@ interface MemberMutationOptions<Result, Variables> extends Omit<
   mutationFn: (variables: Variables, user: UserResponse) => Promise<Result>;
 }
 
+function isCancellation(error: Error): boolean {
+  return error instanceof SignInCancelledError || isCancel(error);
+}
+
 /**
  * The `useMutation` for every write. It follows the offline and sign-in rules of `runMemberWrite`,
- * and shows each failure, except a cancelled sign-in, as a toast.
+ * and shows each failure, except a cancellation, as a toast.
  */
 export function useMemberMutation<Result, Variables = void>({
   mutationFn,
@@ -30,7 +35,7 @@ export function useMemberMutation<Result, Variables = void>({
     ...options,
     mutationFn: (variables) => runMemberWrite((user) => mutationFn(variables, user)),
     onError: (error, ...details) => {
-      if (!(error instanceof SignInCancelledError)) showErrorToast(error.message);
+      if (!isCancellation(error)) showErrorToast(error.message);
       return onError?.(error, ...details);
     },
   });

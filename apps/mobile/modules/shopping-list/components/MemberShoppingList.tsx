@@ -2,8 +2,10 @@ import shoppingCart from '@iconify-icons/fluent-emoji-flat/shopping-cart';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 
+import { useAvoidedAllergens } from '@/modules/filters/hooks/useAvoidedAllergens';
+import { DataAttribution } from '@/modules/products/components/DataAttribution';
 import { SessionExpiredNotice } from '@/modules/session/components/SessionExpiredNotice';
-import { useDefaultExclusions, useHasActiveSession } from '@/modules/session/stores/sessionStore';
+import { useHasActiveSession } from '@/modules/session/stores/sessionStore';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { QueryList } from '@/shared/components/QueryList';
@@ -30,7 +32,7 @@ function EmptyShoppingList() {
 export function MemberShoppingList({ userId }: { userId: string }) {
   const { query, items } = useShoppingList(userId);
   const itemDeletion = useItemDeletion();
-  const avoidedAllergens = useDefaultExclusions();
+  const avoidedAllergens = useAvoidedAllergens();
   const hasActiveSession = useHasActiveSession();
   const itemCount = items?.length ?? 0;
   const checkedCount = items?.filter((item) => item.checked).length ?? 0;
@@ -49,6 +51,7 @@ export function MemberShoppingList({ userId }: { userId: string }) {
         items={items}
         getItemKey={(item) => item.id}
         header={hasActiveSession ? null : <SessionExpiredNotice />}
+        footer={items && <DataAttribution products={items.map((item) => item.product)} />}
         emptyState={<EmptyShoppingList />}
         renderItem={(item) => (
           // The key keeps a recycled row from inheriting another item's swipe or pending quantity.

@@ -29,8 +29,13 @@ export function createOfflineError(): HttpRequestError {
   return new HttpRequestError("You're offline — try again when connected", { kind: 'offline' });
 }
 
+/** On Android, React Native reports an expired timeout as a generic network error. */
+function hasTimedOut({ code, config }: AxiosError, elapsedMs: number): boolean {
+  return code === 'ETIMEDOUT' || elapsedMs >= (config?.timeout || Infinity);
+}
+
 /** The result has no reference to `error`, whose config holds the token and the query string. */
-export function convertAxiosError(error: AxiosError): HttpRequestError {
+export function convertAxiosError(error: AxiosError, elapsedMs: number): HttpRequestError {
   if (error.response) {
     const body = errorBodySchema.safeParse(error.response.data).data;
     return new HttpRequestError(body?.message ?? 'Something went wrong on our side. Try again.', {
@@ -39,7 +44,7 @@ export function convertAxiosError(error: AxiosError): HttpRequestError {
       code: body?.error,
     });
   }
-  if (error.code === 'ETIMEDOUT') {
+  if (hasTimedOut(error, elapsedMs)) {
     return new HttpRequestError('This is taking too long. Check your connection and try again.', {
       kind: 'timeout',
     });

@@ -7,6 +7,8 @@ import { convertAxiosError, type HttpRequestError } from './HttpRequestError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+let abortController = new AbortController();
+
 interface HttpClientOptions {
   apiUrl: string;
   getToken: () => string | null;
@@ -19,16 +21,20 @@ export function configureHttpClient({
   getToken,
   onTokenRejected,
 }: HttpClientOptions): void {
+  const startTimes = new WeakMap<object, number>();
+
   function getAuthorization(): string | undefined {
     const token = getToken();
     return token ? `Bearer ${token}` : undefined;
   }
 
   function handleFailure(axiosError: AxiosError): HttpRequestError {
-    const error = convertAxiosError(axiosError);
+    const { config } = axiosError;
+    const startTime = (config && startTimes.get(config)) ?? Date.now();
+    const error = convertAxiosError(axiosError, Date.now() - startTime);
     if (error.kind !== 'timeout') onlineManager.setOnline(error.kind === 'response');
     // A late 401 for an earlier token must not end the session that replaced it.
-    if (error.status === 401 && axiosError.config?.headers.Authorization === getAuthorization()) {
+    if (error.status === 401 && config?.headers.Authorization === getAuthorization()) {
       onTokenRejected();
     }
     return error;
@@ -40,6 +46,7 @@ export function configureHttpClient({
   });
   instance.interceptors.request.use((config) => {
     config.headers.Authorization ??= getAuthorization();
+    startTimes.set(config, Date.now());
     return config;
   });
   instance.interceptors.response.use(
@@ -51,5 +58,12 @@ export function configureHttpClient({
       throw !isCancel(error) && isAxiosError(error) ? handleFailure(error) : error;
     },
   );
-  client.setConfig({ axios: instance, baseURL: apiUrl });
+  client.setConfig({ axios: instance, baseURL: apiUrl, signal: abortController.signal });
+}
+
+/** Aborts the calls in flight that have no signal of their own, which is to say the writes. */
+export function abortPendingWrites(): void {
+  abortController.abort();
+  abortController = new AbortController();
+  client.setConfig({ signal: abortController.signal });
 }

@@ -29,6 +29,7 @@ export function initializeCrashReporting(dsn: string | undefined): void {
   Sentry.init({
     dsn,
     sendDefaultPii: false,
+    enableAutoSessionTracking: false,
     // Breadcrumbs record URLs and console output. Native crash reports bypass beforeSend, so
     // breadcrumbs are disabled at the source; the native SDKs receive this option too.
     maxBreadcrumbs: 0,

@@ -2,6 +2,8 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { SessionCreate } from '@/shared/lib/generated';
 
+import type { Camera } from './camera';
+
 /** Opens the identity provider's dialog. Resolves to null if the user dismisses it. */
 export type CredentialRequest = () => Promise<SessionCreate | null>;
 
@@ -21,6 +23,7 @@ export interface PlatformServices {
   apiUrl: string;
   tokenStorage: TokenStorage;
   SignInButton: ComponentType<SignInButtonProps>;
+  camera: Camera;
   reportError: (error: unknown) => void;
 }
 

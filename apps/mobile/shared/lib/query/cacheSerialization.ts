@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { queryKeys } from './queryKeys';
 
 /** On Android, AsyncStorage cannot read a value above 2 MB and holds 6 MB in total. */
-const MAX_CACHE_BYTES = 1_500_000;
+const MAX_CACHE_BYTES = 1_000_000;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

@@ -13,7 +13,8 @@ export const queryKeys = {
   search: (parameters: object) => ['search', parameters],
 
   allReviews: ['reviews'],
-  reviews: (productId: string, userId: string | null) => ['reviews', productId, userId],
+  reviews: (productId: string) => ['reviews', productId],
+  ownReview: (productId: string, userId: string | null) => ['reviews', productId, userId],
 
   discover: ['discover'],
   categories: ['categories'],
@@ -27,5 +28,11 @@ export const queryKeys = {
   curatorRequests: (userId: string) => ['curator', userId, 'requests'],
   curatorDrafts: (userId: string) => ['curator', userId, 'drafts'],
   curatorProduct: (userId: string, productId: string) => ['curator', userId, 'product', productId],
+  curatorPreview: (userId: string, parameters: object) => [
+    'curator',
+    userId,
+    'preview',
+    parameters,
+  ],
   curatorReviews: (userId: string) => ['curator', userId, 'reviews'],
 } as const;

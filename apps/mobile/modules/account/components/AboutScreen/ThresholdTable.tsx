@@ -2,9 +2,10 @@ import { View } from 'react-native';
 
 import { TrafficLightDot } from '@/modules/products/components/TrafficLightDot';
 import { AppText } from '@/shared/components/AppText';
+import { TableCell, TableHeader, TableRow } from '@/shared/components/Table';
 import { NUTRIENT_LABELS, NUTRIENT_UNITS } from '@/shared/constants/labels';
 import { formatAmount } from '@/shared/lib/formatting';
-import type { Nutrient, TrafficLightLevel } from '@/shared/lib/generated';
+import type { Nutrient } from '@/shared/lib/generated';
 
 interface Threshold {
   nutrient: Nutrient;
@@ -20,49 +21,31 @@ const THRESHOLDS: Threshold[] = [
   { nutrient: 'cholesterol', greenMax: 20, amberMax: 60 },
 ];
 
-function ColumnHeader({ level, label }: { level: TrafficLightLevel; label: string }) {
-  return (
-    <View className="flex-1 flex-row items-center justify-end gap-1.5">
-      <TrafficLightDot level={level} />
-      <AppText variant="caption" color="secondary">
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 function ThresholdRow({ nutrient, greenMax, amberMax }: Threshold) {
   const label = NUTRIENT_LABELS[nutrient];
   const limits = [greenMax, amberMax].map((limit) => formatAmount(limit, NUTRIENT_UNITS[nutrient]));
 
   return (
-    <View
-      accessible
-      aria-label={`${label}: low up to ${limits[0]}, high above ${limits[1]}`}
-      className="flex-row border-t border-line-subtle py-2"
+    <TableRow
+      label={label}
+      accessibilityLabel={`${label}: green up to ${limits[0]}, red above ${limits[1]}`}
     >
-      <AppText variant="callout" className="flex-1">
-        {label}
-      </AppText>
-      {limits.map((limit) => (
-        <AppText key={limit} variant="callout" weight="semibold" className="flex-1 text-right">
-          {limit}
-        </AppText>
+      {limits.map((limit, index) => (
+        <TableCell key={limit}>
+          <AppText variant="callout" weight="semibold">
+            {limit}
+          </AppText>
+          <TrafficLightDot level={index === 0 ? 'green' : 'red'} />
+        </TableCell>
       ))}
-    </View>
+    </TableRow>
   );
 }
 
 export function ThresholdTable() {
   return (
-    <View>
-      <View aria-hidden className="flex-row items-center py-2">
-        <AppText variant="caption" color="secondary" className="flex-1">
-          Per 100 g
-        </AppText>
-        <ColumnHeader level="green" label="Up to" />
-        <ColumnHeader level="red" label="Above" />
-      </View>
+    <View className="pt-1">
+      <TableHeader label="Per 100 g" columnLabels={['Green up to', 'Red above']} />
       {THRESHOLDS.map((threshold) => (
         <ThresholdRow key={threshold.nutrient} {...threshold} />
       ))}
