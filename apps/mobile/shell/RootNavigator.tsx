@@ -11,6 +11,7 @@ import { SheetProvider } from 'react-native-actions-sheet';
 
 import { colorTokens } from '@/shared/constants/tokens';
 
+import './sheetRegistry';
 import { ToastContainer } from './ToastContainer';
 
 const FONTS = {

@@ -1,13 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import ActionSheet, { useScrollHandlers, type ActionSheetRef } from 'react-native-actions-sheet';
-import { LegacyScrollView } from 'react-native-gesture-handler';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, radiusTokens } from '@/shared/constants/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -15,19 +17,16 @@ interface BottomSheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-// The sheet library's own ScrollView passes `simultaneousHandlers`, which in Gesture Handler 3 only
-// the legacy component reads. Without it, the sheet's drag gesture competes with scrolling.
-/* eslint-disable @typescript-eslint/no-deprecated */
-function SheetScrollView({ children }: PropsWithChildren) {
-  const scrollHandlers = useScrollHandlers<LegacyScrollView>();
-
-  return (
-    <LegacyScrollView bounces={false} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
-      <View className="gap-3 px-gutter pb-4 pt-2">{children}</View>
-    </LegacyScrollView>
-  );
+/**
+ * Replaces the sheet library's keyboard handling. That relies on React Native's keyboard events,
+ * which on Android observe the activity's window and not the modal's.
+ */
+function KeyboardSpacer() {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const insets = useSafeAreaInsets();
+  // The sheet already has the bottom inset as padding.
+  return <View style={{ height: Math.max(0, keyboardHeight - insets.bottom) }} />;
 }
-/* eslint-enable @typescript-eslint/no-deprecated */
 
 /** The frame of a sheet that is listed in the sheet registry. */
 export function BottomSheet({ title, footer, children }: BottomSheetProps) {
@@ -37,6 +36,8 @@ export function BottomSheet({ title, footer, children }: BottomSheetProps) {
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      keyboardHandlerEnabled={false}
+      backdropProps={{ role: 'button', 'aria-label': `Dismiss ${title}` }}
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.4}
       indicatorStyle={{
@@ -63,6 +64,7 @@ export function BottomSheet({ title, footer, children }: BottomSheetProps) {
           {footer}
         </View>
       )}
+      <KeyboardSpacer />
     </ActionSheet>
   );
 }

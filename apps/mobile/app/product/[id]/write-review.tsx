@@ -1,0 +1,1 @@
+export { WriteReviewScreen as default } from '@/modules/reviews/components/WriteReviewScreen';

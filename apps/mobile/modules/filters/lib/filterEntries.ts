@@ -1,0 +1,38 @@
+import { ALLERGEN_LABELS, BENEFIT_LABELS, DIET_LABELS } from '@/shared/constants/labels';
+import { formatAmount } from '@/shared/lib/formatting';
+import type { SearchFilters } from '@/shared/lib/generated';
+
+export const NUTRIENT_LIMITS = [
+  { name: 'proteinMin', label: 'Protein at least', unit: 'g' },
+  { name: 'sugarMax', label: 'Sugar up to', unit: 'g' },
+  { name: 'sodiumMax', label: 'Sodium up to', unit: 'mg' },
+] as const;
+
+interface FilterEntry {
+  label: string;
+  filter: Partial<SearchFilters>;
+}
+
+/** Splits `filters` into single filters, each with a label such as "No gluten". */
+export function listFilterEntries(filters: SearchFilters): FilterEntry[] {
+  return [
+    ...filters.exclude.map((allergen) => ({
+      label: `No ${ALLERGEN_LABELS[allergen].toLowerCase()}`,
+      filter: { exclude: [allergen] },
+    })),
+    ...filters.diet.map((diet) => ({ label: DIET_LABELS[diet], filter: { diet: [diet] } })),
+    ...NUTRIENT_LIMITS.filter(({ name }) => filters[name] !== null).map(
+      ({ name, label, unit }) => ({
+        label: `${label} ${formatAmount(filters[name], unit)}`,
+        filter: { [name]: filters[name] },
+      }),
+    ),
+    ...filters.tags.map((tag) => ({ label: BENEFIT_LABELS[tag], filter: { tags: [tag] } })),
+    ...filters.include.map((name) => ({ label: `With ${name}`, filter: { include: [name] } })),
+    ...filters.omit.map((name) => ({ label: `Without ${name}`, filter: { omit: [name] } })),
+  ];
+}
+
+export function countFilters(filters: SearchFilters): number {
+  return listFilterEntries(filters).length;
+}

@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useActiveFilters } from '@/modules/filters/hooks/useActiveFilters';
+import { Screen } from '@/shared/components/Screen';
+
+import { useSearchResults } from '../../hooks/useSearchResults';
+import { ResultsHeader } from './ResultsHeader';
+import { ResultsList } from './ResultsList';
+
+export function ResultsScreen() {
+  const { q: query = '' } = useLocalSearchParams<{ q?: string }>();
+  const requestedFilters = useActiveFilters();
+  const resultsQuery = useSearchResults(query, requestedFilters);
+  const { keywords = query, appliedFilters = requestedFilters } = resultsQuery.data?.pages[0] ?? {};
+  const search = { query, requestedFilters, keywords, appliedFilters };
+
+  // The keys reset the typed text and the scroll position for each search.
+  return (
+    <Screen>
+      <ResultsHeader key={query} search={search} />
+      <ResultsList
+        key={JSON.stringify([query, requestedFilters])}
+        search={search}
+        resultsQuery={resultsQuery}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { countFilters } from '@/modules/filters/lib/filterEntries';
+import { mergeFilters, subtractFilters } from '@/modules/filters/lib/searchFilters';
+import type { SearchFilters } from '@/shared/lib/generated';
+
+import { startFilteredSearch } from './startSearch';
+
+export interface CurrentSearch {
+  query: string;
+  /** The filters that were sent with `query`. */
+  requestedFilters: SearchFilters;
+  /** `query` without the phrases that the server parsed into filters. */
+  keywords: string;
+  /** `requestedFilters` and the parsed filters. */
+  appliedFilters: SearchFilters;
+}
+
+/**
+ * Repeats `search` with `editedFilters` in place of its applied filters. A removed filter may have
+ * come from a phrase in the query, so a removal continues from the keywords.
+ */
+export function refineSearch(search: CurrentSearch, editedFilters: SearchFilters): void {
+  const removedFilters = subtractFilters(search.appliedFilters, editedFilters);
+  const addedFilters = subtractFilters(editedFilters, search.appliedFilters);
+
+  if (countFilters(removedFilters) > 0) startFilteredSearch(search.keywords, editedFilters);
+  else startFilteredSearch(search.query, mergeFilters(search.requestedFilters, addedFilters));
+}
