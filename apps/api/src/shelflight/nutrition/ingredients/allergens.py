@@ -91,7 +91,7 @@ def find_named_allergen_groups(label: ProductLabel) -> list[AllergenGroup]:
 def _can_be_absent(named_group: AllergenGroup, ingredients: str) -> bool:
     if named_group.is_composite:
         # A pesto can be made without nuts, but a pizza needs wheat or a substitute for it.
-        return not named_group.substitutes
+        return not named_group.bases
     return has_flavoring(ingredients)
 
 

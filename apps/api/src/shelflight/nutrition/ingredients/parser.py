@@ -38,11 +38,11 @@ def parse_text(text: str) -> ParsedText:
     parsed = ParsedText(words, _find_claims(words), set(), set(), set())
     for start, end, kind in _MARKER_MATCHER.find_matches(words):
         if kind in (MarkerKind.PRECAUTION, MarkerKind.DECLARATION):
-            list_end = skip_words(words, end, STATEMENTS.allergen_list_words)
-            parsed.allergen_list_indices.update(range(end, list_end))
-            if kind is MarkerKind.PRECAUTION:
-                parsed.precautionary_indices.update(range(end, _find_precaution_end(words, end)))
-            elif start in parsed.precautionary_indices:
+            parsed.allergen_list_indices.update(_find_allergen_list_range(words, end))
+        if kind is MarkerKind.PRECAUTION:
+            parsed.precautionary_indices.update(range(end, _find_precaution_end(words, end)))
+        elif kind in (MarkerKind.DECLARATION, MarkerKind.INGREDIENT_LIST):
+            if start in parsed.precautionary_indices:
                 parsed.precautionary_indices.difference_update(range(start, len(words)))
         elif kind is not MarkerKind.IGNORED:
             parsed.negated_indices.update(find_negated_range(words, start, end, kind))
@@ -60,6 +60,10 @@ def _find_claims(words: Words) -> list[tuple[int, int, Claim]]:
         for start, end, claim in _CLAIM_MATCHER.find_matches(words)
         if claim and not is_inverted(words, start, end)
     ]
+
+
+def _find_allergen_list_range(words: Words, start: int) -> range:
+    return range(start, skip_words(words, start, STATEMENTS.allergen_list_words))
 
 
 def _find_precaution_end(words: Words, start: int) -> int:

@@ -24,8 +24,10 @@ class PhraseMatcher(Generic[ValueT]):
 
     def find_matches(self, words: Words) -> list[tuple[int, int, ValueT]]:
         """Return (start, end, value) for each value of each leftmost longest phrase, in order."""
-        matches = []
         first_words = self._first_words
+        if first_words.isdisjoint(words):
+            return []
+        matches = []
         end = 0
         for start in [index for index, word in enumerate(words) if word in first_words]:
             if start >= end:

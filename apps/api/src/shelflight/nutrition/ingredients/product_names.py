@@ -1,10 +1,8 @@
 """Search for the foods that a product's name says it contains."""
 
-from itertools import pairwise
-
-from shelflight.nutrition.ingredients.list_structure import find_item_range
+from shelflight.nutrition.ingredients.list_structure import find_item_range, get_word
 from shelflight.nutrition.ingredients.parser import collect_claims, parse_text
-from shelflight.nutrition.ingredients.term_matcher import GroupT, TermMatcher
+from shelflight.nutrition.ingredients.term_matcher import GroupT, TermMatcher, find_base_indices
 from shelflight.nutrition.ingredients.term_tables import PRODUCT_NAMES, TermGroup
 from shelflight.nutrition.ingredients.words import DELIMITERS, Words
 from shelflight.nutrition.label import ProductLabel
@@ -24,7 +22,7 @@ def find_named_groups(label: ProductLabel, matcher: TermMatcher[GroupT]) -> list
         and group.cancelling_claims.isdisjoint(
             collect_claims(label.name, label.brand, label.ingredients)
         )
-        and not (group.is_composite and _has_substitute_base(label.ingredients, group))
+        and not (group.bases and _has_substitute_base(label.ingredients, group))
     ]
 
 
@@ -50,8 +48,6 @@ def _has_substitute_base(ingredients: str, group: TermGroup) -> bool:
     """Tell whether the list explains a wheat food without wheat: "rice flour", "corn, oil"."""
     words = parse_text(ingredients).words
     return any(
-        next_word in PRODUCT_NAMES.base_words
-        or (index < _LEADING_WORD_COUNT and next_word not in PRODUCT_NAMES.non_base_words)
-        for index, (word, next_word) in enumerate(pairwise((*words, "")))
-        if word in group.substitutes
+        index < _LEADING_WORD_COUNT or get_word(words, index + 1) in PRODUCT_NAMES.base_words
+        for index in find_base_indices(words, group)
     )

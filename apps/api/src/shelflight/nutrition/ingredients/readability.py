@@ -1,14 +1,20 @@
 """Decides whether a text is a complete ingredient list in English."""
 
-from shelflight.nutrition.ingredients.list_structure import find_open_brackets
+from shelflight.nutrition.ingredients.list_structure import (
+    find_item_range,
+    find_open_brackets,
+    get_word,
+)
 from shelflight.nutrition.ingredients.parser import ParsedText, parse_text
 from shelflight.nutrition.ingredients.spelling import ENGLISH_WORDS, FOOD_WORDS, FOREIGN_WORDS
-from shelflight.nutrition.ingredients.words import COLON, PERIOD, Words
+from shelflight.nutrition.ingredients.words import COLON, COMMA, PERIOD, Words
 
 _MAX_UNKNOWN_SHARE = 0.25
 _MAX_FOREIGN_SHARE = 0.1
 # Shorter words are units, initials and function words of any language.
 _MIN_WORD_LENGTH = 3
+# In words and delimiters: a single food with its brine or preservatives.
+_MAX_SHORT_LIST_LENGTH = 20
 _CONTINUATION_WORDS = frozenset({"and", "or", "of", "with", "contain", "than", "following"})
 
 
@@ -17,6 +23,7 @@ def is_readable_list(ingredients: str) -> bool:
     return (
         _has_food_word(text)
         and _is_english(text.words)
+        and not _has_unknown_main_ingredient(text.words)
         and not _is_truncated(text.words)
         and not ingredients.rstrip().endswith(("...", "…"))
     )
@@ -44,6 +51,19 @@ def _is_english(words: Words) -> bool:
     return (
         len(unknown_words) - 1 <= _MAX_UNKNOWN_SHARE * word_count
         and foreign_count <= _MAX_FOREIGN_SHARE * word_count
+    )
+
+
+def _has_unknown_main_ingredient(words: Words) -> bool:
+    """Reject a short list that starts with an unknown food, such as a rare fish: "Tautog, salt"."""
+    if len(words) > _MAX_SHORT_LIST_LENGTH:
+        return False
+    end = find_item_range(words, 0).stop
+    full_words = set(filter(_is_full_word, words[:end]))
+    return (
+        get_word(words, end) == COMMA
+        and full_words.isdisjoint(FOOD_WORDS)
+        and not full_words <= ENGLISH_WORDS
     )
 
 

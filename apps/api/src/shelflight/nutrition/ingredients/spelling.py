@@ -54,7 +54,7 @@ _STEMS = sorted(SPELLING.stems)
 
 def correct_word(word: str) -> Words:
     """Return the words that the normalized `word` stands for. Known words are unchanged."""
-    if word in ENGLISH_WORDS or word in FOREIGN_WORDS or not word.isalpha():
+    if word in ENGLISH_WORDS or word in FOREIGN_WORDS:
         return (word,)
     if word in _CORRECTIONS:
         return (_CORRECTIONS[word],)

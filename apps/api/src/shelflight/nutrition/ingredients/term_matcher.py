@@ -11,8 +11,8 @@ from shelflight.nutrition.ingredients.list_structure import (
 )
 from shelflight.nutrition.ingredients.parser import ParsedText
 from shelflight.nutrition.ingredients.phrase_matcher import PhraseMatcher
-from shelflight.nutrition.ingredients.term_tables import Claim, TermGroup
-from shelflight.nutrition.ingredients.words import COMMA, DELIMITERS, OPENING_BRACKET
+from shelflight.nutrition.ingredients.term_tables import STATEMENTS, Claim, TermGroup
+from shelflight.nutrition.ingredients.words import COMMA, DELIMITERS, OPENING_BRACKET, PERIOD, Words
 
 GroupT = TypeVar("GroupT", bound=TermGroup)
 
@@ -44,6 +44,15 @@ class TermMatcher(Generic[GroupT]):
         ]
 
 
+def find_base_indices(words: Words, group: TermGroup) -> list[int]:
+    """Return the indices of the bases of `group` in `words`: "corn", but not "corn syrup"."""
+    return [
+        index
+        for index, word in enumerate(words)
+        if word in group.bases and get_word(words, index + 1) not in STATEMENTS.non_base_words
+    ]
+
+
 def _follows_substitute(text: ParsedText, start: int, group: TermGroup) -> bool:
     # Allergen statements often lack commas: "Contains soy milk wheat".
     is_listed = start in text.allergen_list_indices
@@ -54,41 +63,46 @@ def _has_sub_ingredients(text: ParsedText, end: int, group: TermGroup) -> bool:
     item_end = find_item_range(text.words, end - 1, _INGREDIENT_DELIMITERS).stop
     if item_end - end > _MAX_BRACKET_DISTANCE:
         return False
-    sub_ingredients = [
+    sub_ingredients = tuple(
         word
         for index, word in enumerate(get_sub_ingredients(text.words, item_end), item_end + 1)
         if index not in text.precautionary_indices
-    ]
+    )
+    if group.bases:
+        return bool(find_base_indices(sub_ingredients, group))
     return not (group.substitutes or {COMMA}).isdisjoint(sub_ingredients)
 
 
 def _has_cancelling_claim(text: ParsedText, term_index: int, group: TermGroup) -> bool:
-    return any(
-        _is_claim_on(text, term_index, start, end)
-        or (group.inherits_claims and _is_claim_inherited(text, term_index, start, end))
-        for start, end, claim in text.claims
-        if claim in group.cancelling_claims
+    claims = [
+        range(start, end) for start, end, claim in text.claims if claim in group.cancelling_claims
+    ]
+    return bool(claims) and (
+        _has_direct_claim(text.words, term_index, claims)
+        or (group.inherits_claims and _has_inherited_claim(text.words, term_index, claims))
     )
 
 
-def _is_claim_on(text: ParsedText, index: int, claim_start: int, claim_end: int) -> bool:
+def _has_direct_claim(words: Words, index: int, claims: list[range]) -> bool:
     """Tell whether a claim qualifies the word at `index`: "vegan cheese", "cheese (vegan)"."""
-    words = text.words
     ingredient = find_item_range(words, index, _INGREDIENT_DELIMITERS)
-    return ingredient.start <= claim_start <= index or (
-        get_word(words, ingredient.stop) == OPENING_BRACKET
-        and find_item_range(words, claim_start).start == ingredient.stop + 1
-        and get_word(words, claim_end) in DELIMITERS
-    )
-
-
-def _is_claim_inherited(text: ParsedText, index: int, claim_start: int, claim_end: int) -> bool:
-    """Tell whether a claim qualifies the whole list, or an ingredient that encloses `index`."""
-    words = text.words
-    if get_word(words, claim_end) in DELIMITERS and not find_open_brackets(words, claim_start):
-        return True
+    has_bracket = get_word(words, ingredient.stop) == OPENING_BRACKET
     return any(
-        _is_claim_on(text, bracket_index - 1, claim_start, claim_end)
-        for bracket_index in find_open_brackets(words, index)
-        if bracket_index > 0
+        (claim.start >= ingredient.start and claim.stop <= index)
+        or (has_bracket and claim.start == ingredient.stop + 1 and _ends_item(words, claim))
+        for claim in claims
     )
+
+
+def _has_inherited_claim(words: Words, index: int, claims: list[range]) -> bool:
+    """Tell whether a claim is a sentence of its own, or qualifies the ingredient around `index`."""
+    if any(
+        get_word(words, claim.start - 1) == PERIOD and _ends_item(words, claim) for claim in claims
+    ):
+        return True
+    brackets = find_open_brackets(words, index)
+    return bool(brackets) and _has_direct_claim(words, brackets[-1], claims)
+
+
+def _ends_item(words: Words, claim: range) -> bool:
+    return get_word(words, claim.stop) in DELIMITERS

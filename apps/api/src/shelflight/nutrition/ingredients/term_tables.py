@@ -28,6 +28,7 @@ class Claim(StrEnum):
 class MarkerKind(StrEnum):
     PRECAUTION = "precaution"
     DECLARATION = "declaration"
+    INGREDIENT_LIST = "ingredient_list"
     LIST_NEGATION = "list_negation"
     PREFIX_NEGATION = "prefix_negation"
     SUFFIX_NEGATION = "suffix_negation"
@@ -46,9 +47,11 @@ class TermGroup:
     cancelling_claims: frozenset[Claim] = frozenset()
     # A claim on an enclosing ingredient or on the whole product cancels it too.
     inherits_claims: bool = False
-    # The term stands for a usual recipe, so a list of its sub-ingredients cancels it. If the
-    # group has substitutes, that list must name one: "noodles (rice, water)".
+    # The term stands for a usual recipe, so a list of its sub-ingredients cancels it. That list
+    # must name one of the group's bases, or else one of its substitutes, if it has any.
     is_composite: bool = False
+    # What the food can be made of instead: "bread (water, rice flour)".
+    bases: WordSet = frozenset()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -81,6 +84,7 @@ class StatementTable:
     negatable_terms: Phrases
     negation_modifiers: WordSet
     inverting_words: WordSet
+    non_base_words: WordSet
 
 
 @dataclass(frozen=True)
@@ -91,7 +95,6 @@ class ProductNameTable:
     flavored_foods: WordSet
     flavoring_words: WordSet
     base_words: WordSet
-    non_base_words: WordSet
 
 
 @dataclass(frozen=True)

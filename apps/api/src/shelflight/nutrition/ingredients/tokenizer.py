@@ -12,15 +12,17 @@ _TOKEN_PATTERN = re.compile(
     r"""
     [ ]?(?:
         (
-            [^\W\d_]+ (?:[\u0300-\u036f\u00ad\u200b-\u200d]+ [^\W\d_]*)*  # word, with its marks
+            [^\W\d_¹²³ªº¼-¾\u02b0-\u02ff\u2070-\u24ff]+                   # word, not superscripts
+            (?:[\u0300-\u036f\u00ad\u200b-\u200d]+ [^\W\d_]*)*            # accent or invisible mark
             | \([\d., ]{1,8}%\s?\) | \d{1,3}(?:[.,]\d{1,4})?\s?%          # percentage
-            | \d+(?:\.\d+)?
-            | [][(){},;:!/|•·●\uff0c\uff08\uff09\u3001]
+            | \d+(?:\.\d+)?                                               # number
+            | [][(){},;:!/|•·●\uff0c\uff08\uff09\u3001]                   # punctuation
             | (?<!\b[Nn][Oo])\. | \.(?!\s?\d)                             # period, but not "No. 5"
-            | &amp; | &(?!\#?\w{2,6};)
-            | (?<=\s)[-–—+](?=\s)
+            | &amp; | &(?!\#|nbsp;|quot;|[lg]t;)                          # ampersand
+            | (?<=\s)[-–—+](?=\s)                                         # separating dash or plus
+            | (?:(?<=\.)|(?<=\.\s))[*†‡^](?=\W{0,3}\w)                    # start of a footnote
         )
-        | </?[a-zA-Z][^<>,]{0,80}> | &\#?\w{2,6};                         # HTML tag or entity
+        | </?(?i:span|strong|em|[biup])\b[^<>]{0,80}> | &\#?\w{2,6};      # HTML tag or entity
         | ['’`][sS]\b                                                     # possessive
     )
     """,

@@ -7,11 +7,14 @@
 - terms: >-
     butter bean|lettuce|leaf|squash, butter nut squash, butter head lettuce, cream of tartar|tarter,
     cream of coconut|rice, cream soda|sherry, cream style sweet|golden|white? corn, milk thistle,
-    buck wheat, coco nut, nut meg, egg plant|fruit, tiger|shea|kola|cola|palm|corn|betel|fox|bread|sunflower nut,
-    water chestnut, chestnut mushroom, oyster|lobster|abalone mushroom, crab apple, oyster plant,
+    buck wheat flour?, tree? nut ( coconut|shea ), tree? nut ( shea nut ), coco nut, nut meg,
+    egg plant|fruit, tiger|shea|kola|cola|palm|corn|betel|fox|bread|sunflower nut, water chestnut,
+    chestnut mushroom, oyster|lobster|abalone mushroom, crab apple, oyster plant,
     flour treatment|improver, malt dextrin, root|ginger|birch beer, ginger ale, custard apple,
     bread fruit, spaghetti squash, scallop squash, salmon berry, water kefir, kefir lime,
-    caviar lentil, king oyster, sea spaghetti, donut|doughnut peach, wafer thin, anti cake, pasta|pizza|spaghetti sauce, wholemeal basmati? rice, malt scotch? whisky|whiskey, romano pepper|bean
+    caviar lentil, rice cake|cracker, king oyster, sea spaghetti, donut|doughnut peach, wafer thin,
+    anti cake, pasta|pizza|spaghetti sauce, wholemeal basmati? rice, malt scotch? whisky|whiskey,
+    romano pepper|bean
 
 # Gluten
 - allergens: [gluten]
@@ -36,8 +39,8 @@
   terms: >-
     dairy, whey, casein, caseinate, lactose, lactalbumin, lactoglobulin, lactoferrin,
     lactoperoxidase, lactoserum, lactulose, colostrum, milkfat, butterfat, buttermilk, butter milk,
-    milk chocolate|fat, malted milk, galactooligosaccharide, galacto oligosaccharide, recaldent,
-    khoa, khoya, malai, dahi, cocoa|cacao|peanut butter milk
+    milk chocolate|fat|protein, malted milk, galactooligosaccharide, galacto oligosaccharide,
+    recaldent, khoa, khoya, malai, dahi, cocoa|cacao|peanut butter milk
 - allergens: [dairy]
   terms: milk, milk yogurt|yoghurt|kefir|creamer
   substitutes: >-
@@ -48,7 +51,8 @@
   terms: butter
   substitutes: >-
     cocoa cacao coco shea illipe kokum sal mango cupuacu coconut peanut almond cashew hazelnut pecan
-    walnut pistachio macadamia nut seed kernel sun sunflower sesame tahini hemp pumpkin soy soya apple
+    walnut pistachio macadamia nut seed kernel sun sunflower sesame tahini hemp pumpkin soy soya
+    apple
   cancelling_claims: [dairy_free, vegan]
 - allergens: [dairy]
   terms: cream, creme fraiche, crema, cream cheese
@@ -60,18 +64,19 @@
   cancelling_claims: [dairy_free, vegan]
 - allergens: [dairy]
   terms: >-
-    ghee, cheesy, buttered, buttercream, ice cream, gelato, milkshake, lassi, ayran,
-    skyr, quark, labneh, labne, smetana, dulce de leche, cajeta, fromage, queso, quesillo, requeson,
-    asadero, asiago, appenzeller, beaufort, bocconcini, boursin, brie, bryndza, burrata,
-    caciocavallo, caerphilly, cambozola, camembert, cantal, cheddar, chevre, ciliegine, colby,
-    comte, cotija, edam, emmental, emmenthal, emmentaler, epoisses, feta, fontal, fontina,
-    gjetost, double gloucester, gorgonzola, gouda, grana, padano, graviera, gruyere, halloumi,
-    havarti, idiazabal, jarlsberg, kashkaval, kasseri, kefalotyri, leerdammer, red leicester,
-    limburger, maasdam, maasdamer, manchego, manouri, mascarpone, mimolette, mizithra,
-    monterey|pepper jack, montasio, morbier, mozzarella, muenster, munster, neufchatel, paneer,
-    parmesan, parmigiano, reggiano, reggianito, pecorino, provolone, raclette, reblochon, regato,
-    ricotta, robiola, romano, roquefort, scamorza, stilton, stracchino, stracciatella, taleggio,
-    tilsit, tomme, tvorog, vacherin, wensleydale
+    ghee, cheesy, buttered, buttercream, ice cream, gelato, milkshake, lassi, ayran, skyr, quark,
+    labneh, labne, smetana, dulce de leche, cajeta, fromage, queso, quesillo, requeson, asadero,
+    asiago, appenzeller, beaufort, bocconcini, boursin, brie, bryndza, burrata, caciocavallo,
+    caerphilly, cambozola, camembert, cantal, cheddar, chevre, ciliegine, colby, comte, cotija,
+    edam, emmental, emmenthal, emmentaler, epoisses, feta, fontal, fontina, gjetost,
+    double gloucester, gorgonzola, gouda, grana, padano, graviera, gruyere, halloumi, havarti,
+    idiazabal, jarlsberg, kashkaval, kasseri, kefalotyri, leerdammer, red leicester, limburger,
+    maasdam, maasdamer, manchego, manouri, mascarpone, mimolette, mizithra, monterey|pepper jack,
+    montasio, morbier, mozzarella, muenster, munster, neufchatel, paneer, parmesan, parmigiano,
+    reggiano, reggianito, pecorino, provolone, raclette, reblochon, regato, ricotta, robiola,
+    romano, roquefort, scamorza, stilton, stracchino, stracciatella, taleggio, tilsit, twarog,
+    brunost, brillat savarin, butterkase, coulommiers, cuajada, kajmak, kaymak, mozz, ovoline,
+    piave, tomme, tvorog, vacherin, wensleydale
   cancelling_claims: [dairy_free, vegan]
 
 # Peanuts
@@ -96,8 +101,8 @@
 # Soy
 - allergens: [soy]
   terms: >-
-    soy, soya, soybean, soy|soya sauce|nut, shoyu, tamari, teriyaki, hoisin, edamame, mukimame, tofu,
-    bean curd, natto, okara, yuba, kinako, doenjang, douchi, glycine max, tvp, e 426
+    soy, soya, soybean, soy|soya sauce|nut, shoyu, tamari, teriyaki, hoisin, edamame, mukimame,
+    tofu, bean curd, natto, okara, yuba, kinako, doenjang, douchi, glycine max, tvp, e 426
 - allergens: [soy]
   terms: miso, tempeh
   substitutes: chickpea
@@ -120,19 +125,21 @@
     butterfish, monkfish, mullet, nam pla, nuoc mam, pangasius, perch, pike, pilchard, plaice,
     pollack, pollock, pomfret, pompano, porgy, roe, rohu, roughy, saithe, salmon, sardine, saury,
     scad, scrod, seabass, shad, shark, sild, skate, skipjack, smelt, snapper, sockeye, sole, sprat,
-    steelhead, sturgeon, surimi, swai, swordfish, tarama, taramasalata, tilapia, tobiko, tongol,
-    trout, tuna, turbot, unagi, wahoo, walleye, whitebait, whiting, yellowfin, yellowtail, zander,
-    bacalao, bottarga, garum, clupea, engraulis, gadus, katsuwonus, merluccius, oncorhynchus, salmo,
-    sardina, scomber, theragra, thunnus
+    steelhead, sturgeon, surimi, krab, swai, swordfish, tarama, taramasalata, tilapia, tobiko,
+    tongol, trout, tuna, turbot, unagi, wahoo, walleye, whitebait, whiting, yellowfin, yellowtail,
+    zander, bluegill, cusk, opah, rollmop, threadfin, warehou, bagoong, bacalao, bottarga, garum,
+    clupea, engraulis, gadus, katsuwonus, merluccius, oncorhynchus, salmo, sardina, scomber,
+    theragra, thunnus
 
 # Shellfish: crustaceans and molluscs
 - allergens: [shellfish]
   terms: >-
     shellfish, shell|cray|craw|cuttle fish, crustacean, crustacea, crab, crawdad, crawfish,
-    crayfish, krill, langostino, langoustine, lobster, prawn, scampi, shrimp, belacan, terasi,
-    mollusc, mollusk, abalone, calamari, clam, cockle, conch, cuttlefish, escargot, geoduck, limpet,
-    mussel, octopus, oyster, periwinkle, quahog, scallop, scungilli, snail, squid, whelk, winkle,
-    chitosan, litopenaeus, mytilus, nephrops, pandalus, penaeus
+    crayfish, krill, langostino, langoustine, lobster, prawn, scampi, shrimp, bagoong, belacan,
+    terasi, mollusc, mollusk, abalone, calamari, clam, cockle, conch, cuttlefish, escargot, geoduck,
+    limpet, mussel, octopus, oyster, periwinkle, quahog, scallop, scungilli, snail, squid, whelk,
+    winkle, imitation crab|lobster, crab stick, chitosan, litopenaeus, mytilus, nephrops, pandalus,
+    penaeus
 
 # Sesame
 - allergens: [sesame]

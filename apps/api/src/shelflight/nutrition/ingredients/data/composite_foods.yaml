@@ -1,41 +1,61 @@
 # Foods whose usual recipe has an allergen, in the format of allergens.yaml. They count only where
-# the label does not list their sub-ingredients. `trace_allergens` holds what only some recipes have.
+# the label does not list their sub-ingredients. `trace_allergens` is what only some recipes have.
 
 - allergens: [gluten]
+  terms: flour, bran, wholemeal, crumb, dough, sourdough
+  # Oats have their own rule.
+  substitutes: &gluten_free_bases >-
+    rice corn maize masa cornmeal cornflour cornstarch polenta oat oatmeal buckwheat millet sorghum
+    quinoa amaranth teff fonio jowar bajra ragi potato tapioca cassava manioc yuca yucca arrowroot
+    sago yam taro konjac kelp plantain banana coconut almond cashew hazelnut chestnut pecan walnut
+    nut peanut soy soya soybean edamame chickpea garbanzo gram besan dal dhal urad urid lentil pea
+    bean fava faba mung lupin carob guar mesquite mustard seed flax flaxseed linseed chia hemp
+    sesame sunflower pumpkin psyllium cauliflower squash zucchini beet beetroot citrus coffee algal
+    apple root
+  bases: *gluten_free_bases
+  cancelling_claims: [gluten_free]
+  is_composite: true
+- allergens: [gluten]
   terms: >-
-    flour, bran, wholemeal, bread, breadcrumb, bread crumb, crumb, breading, breaded, breader,
-    batter, battered, panko, rusk, crouton, tempura, roux, dough, sourdough, crust, pastry, filo,
-    phyllo, bagel, baguette, brioche, bun, challah, chapati, ciabatta, croissant, crumpet, flatbread,
-    focaccia, lavash, matzo, matzah, matzoh, muffin, naan, paratha, pita, pitta, pumpernickel, roti,
-    tortilla, biscuit, biscotti, brownie, cake, cookie, cracker, crepe, donut, doughnut, gingerbread,
-    graham, ladyfinger, pancake, pretzel, scone, shortbread, shortcake, streusel, stuffing, wafer,
-    waffle, pizza, dumpling, gyoza, wonton, pierogi, pierogy, couscous, cous cous, pasta, noodle,
-    egg noodle|pasta, bucatini, cannelloni, capellini, cavatappi, cavatelli, conchiglie, ditalini,
-    farfalle, fettuccine, fettuccini, fideo, fregola, fusilli, gemelli, gnocchi, lasagna, lasagne,
-    linguine, linguini, macaroni, manicotti, mostaccioli, orecchiette, orzo, pappardelle, penne,
-    radiatore, ravioli, rigatoni, rotelle, rotini, spaetzle, spaghetti, tagliatelle, tortellini,
-    tortelloni, tortiglioni, vermicelli, ziti, ramen, soba, somen, udon, lo|chow mein,
-    vermicelli|ramen noodle, fusilli|penne|rotini|spaghetti|macaroni pasta
+    tortilla, couscous, cous cous, pasta, noodle, egg noodle|pasta, bucatini, campanelle, capellini,
+    casarecce, cavatappi, cavatelli, conchiglie, ditalini, farfalle, fettuccine, fettuccini, fideo,
+    fregola, fusilli, gemelli, linguine, linguini, macaroni, mostaccioli, orecchiette, orzo,
+    paccheri, pappardelle, penne, radiatore, rigatoni, rotelle, rotini, spaghetti, spaghettini,
+    strozzapreti, tagliatelle, tortiglioni, vermicelli, ziti, ramen, vermicelli|ramen noodle,
+    fusilli|penne|rotini|spaghetti|macaroni pasta
   substitutes: >-
-    rice corn maize masa cornmeal cornflour cornstarch polenta buckwheat millet sorghum quinoa
-    amaranth teff fonio jowar bajra ragi potato tapioca cassava manioc yuca yucca arrowroot sago yam
-    taro konjac shirataki kelp plantain banana coconut almond cashew hazelnut chestnut pecan walnut
-    nut peanut soy soya soybean edamame chickpea garbanzo gram besan dal dhal urad lentil pea bean
-    fava faba mung lupin carob guar mesquite mustard seed flax flaxseed linseed chia hemp sesame
-    sunflower pumpkin psyllium cauliflower squash zucchini beet beetroot citrus coffee algal apple root glass
+    rice corn maize cassava chickpea lentil mung edamame konjac shirataki kelp glass zucchini
+  bases: *gluten_free_bases
+  cancelling_claims: [gluten_free]
+  is_composite: true
+# A word before these names a flavor or a filling, not the flour: "potato bread", "sesame bagel".
+- allergens: [gluten]
+  terms: >-
+    bread, breadcrumb, bread crumb, breading, breaded, breader, batter, battered, panko, rusk,
+    crouton, tempura, roux, crust, pastry, filo, fillo, phyllo, toast, saltine, speculoos, strudel,
+    churro, eclair, madeleine, burrito, calzone, empanada, potsticker, samosa, bagel, baguette,
+    brioche, bun, challah, chapati, ciabatta, croissant, crostini, crumpet, flatbread, focaccia,
+    grissini, lavash, matzo, matzah, matzoh, muffin, naan, panettone, paratha, pita, pitta,
+    pumpernickel, roti, stollen, biscuit, biscotti, brownie, cake, cookie, cracker, crepe, donut,
+    doughnut, gingerbread, graham, ladyfinger, pancake, pretzel, scone, shortbread, shortcake,
+    streusel, stuffing, wafer, waffle, pizza, agnolotti, cannelloni, dumpling, gnocchi, gyoza,
+    lasagna, lasagne, manicotti, pierogi, pierogies, ravioli, spaetzle, tortellini, tortelloni,
+    wonton, soba, somen, udon, yakisoba, lo|chow mein
+  bases: *gluten_free_bases
   cancelling_claims: [gluten_free]
   is_composite: true
 - allergens: [gluten]
   terms: >-
     soy|soya sauce, shoyu, teriyaki, hoisin, ponzu, gochujang, beer, ale, lager, stout, granola,
-    muesli, tabbouleh
+    muesli, tabbouleh, tabouli
   cancelling_claims: [gluten_free]
   is_composite: true
 
 - allergens: [dairy]
   terms: >-
-    half and half, latte, alternative to cheese|cheddar|milk|yogurt|yoghurt|butter|cream, white chocolate, creamer, custard, cheesecake, butterscotch, toffee, fudge, ganache, eggnog,
-    alfredo, bechamel, mornay, hollandaise, bearnaise, carbonara, tzatziki, raita, pesto,
+    half and half, latte, alternative to cheese|cheddar|milk|yogurt|yoghurt|butter|cream,
+    white chocolate, creamer, custard, cheesecake, butterscotch, toffee, fudge, ganache, eggnog,
+    alfredo, bechamel, mornay, hollandaise, bearnaise, carbonara, fondue, tzatziki, raita, pesto,
     ranch|caesar dressing, brioche, croissant, shortbread, tiramisu, quiche,
     cheese|milk|yogurt|butter|cream alternative|substitute
   cancelling_claims: [dairy_free, vegan]
@@ -48,8 +68,8 @@
 - allergens: [egg]
   terms: >-
     mayonnaise, mayo, aioli, remoulade, tartar|tartare sauce, ranch|caesar dressing, hollandaise,
-    bearnaise, carbonara, meringue, macaron, macaroon, pavlova, custard, eggnog, omelet, omelette, frittata,
-    quiche, souffle, brioche, challah, ladyfinger, tiramisu, nougat, royal icing,
+    bearnaise, carbonara, meringue, macaron, macaroon, pavlova, custard, eggnog, omelet, omelette,
+    frittata, quiche, souffle, brioche, challah, ladyfinger, tiramisu, nougat, royal icing,
     egg replacer|substitute|alternative
   cancelling_claims: [egg_free, vegan]
   is_composite: true
@@ -73,12 +93,12 @@
   cancelling_claims: [vegetarian, vegan]
   is_composite: true
 - allergens: [fish, shellfish]
-  terms: seafood
+  terms: seafood, imitation crab|lobster, crab stick
   is_composite: true
 
 - allergens: [sesame]
   terms: >-
-    hummus, houmous, hommus, humous, halva, halvah, zaatar, za atar, dukkah, furikake,
+    hummus, houmous, hommus, humous, halva, halvah, halawa, zaatar, za atar, dukkah, furikake,
     baba ganoush|ghanoush|ghanouj
   is_composite: true
 
@@ -93,7 +113,7 @@
   substitutes: corn maize rapeseed pea rice soy soya soybean wheat
   is_composite: true
 - trace_allergens: [dairy]
-  terms: margarine, yogurt|yoghurt|kefir culture
+  terms: creme, margarine, yogurt|yoghurt|kefir culture
   cancelling_claims: [dairy_free, vegan]
   inherits_claims: true
   is_composite: true

@@ -18,22 +18,30 @@
     bacon, ham, gammon, lardon, pancetta, guanciale, prosciutto, jamon, speck, coppa, capicola,
     capocollo, bresaola, pastrami, salami, salame, soppressata, sopressata, pepperoni, chorizo,
     nduja, mortadella, bologna, kielbasa, andouille, bratwurst, liverwurst, braunschweiger,
-    knockwurst, wurst, linguica, sausage, frankfurter, wiener, hot dog, hamburger, meatball,
-    meatloaf, biltong, chicharron, chicharrones, carne, carnitas, pollo, steak, brisket, sirloin,
-    ribeye, tenderloin, loin, sparerib, spare|back|short rib, liver, kidney, tripe, gizzard, giblet,
-    offal, foie gras, haggis, scrapple, black pudding, blood, bone, crackling, lard, tallow, suet,
-    dripping, schmaltz, animal fat|shortening|protein|rennet, gelatin, gelatine, collagen, aspic,
-    natural|sheep casing, intestine, pepsin, chondroitin, cricket, mealworm, grasshopper, insect,
-    sea urchin|cucumber, e 441|542
+    knockwurst, wurst, barbacoa, landjaeger, linguica, longaniza, boudin, souse, brat, frank,
+    sausage, frankfurter, wiener, hot dog, hamburger, meatball, meatloaf, biltong, chicharron,
+    chicharrones, carne, carnitas, pollo, steak, brisket, sirloin, ribeye, tenderloin, loin,
+    sparerib, spare|back|short rib, liver, kidney, tripe, gizzard, giblet, offal, foie gras, haggis,
+    scrapple, black pudding, blood, bone, crackling, lard, tallow, suet, dripping, schmaltz,
+    animal fat|shortening|protein|rennet, gelatin, gelatine, collagen, aspic, natural|sheep casing,
+    intestine, pepsin, chondroitin, cricket, mealworm, grasshopper, insect, sea urchin|cucumber,
+    e 441|542, not suitable for a? vegetarian, unsuitable for vegetarian,
+    not suitable for vegan and|or vegetarian
   substitutes: soy soya vegetable veggie mushroom cauliflower coconut tempeh tofu
   cancelling_claims: [vegetarian, vegan]
 
 # Other animal products
 - conflicting_diets: [vegan]
   terms: >-
-    honey, honeycomb, beeswax, bee, royal jelly, propolis, shellac, lac resin, lanolin,
-    confectioner|confectionery|confectionary|resinous|pharmaceutical glaze, e 901|904|913
+    honey, honeycomb, beeswax, bee, royal jelly, propolis, lanolin, e 901|913,
+    not suitable for a? vegan, unsuitable for vegan
   cancelling_claims: [vegan]
+# An insect resin, which only some vegetarian certifiers accept.
+- conflicting_diets: [vegan]
+  uncertain_diets: [vegetarian]
+  terms: >-
+    shellac, lac resin, confectioner|confectionery|confectionary|resinous|pharmaceutical glaze,
+    e 904
 
 # Made from animals, plants or microbes
 - uncertain_diets: [vegetarian, vegan]
@@ -56,7 +64,7 @@
   cancelling_claims: [vegetarian, vegan]
   is_composite: true
 - uncertain_diets: [vegetarian, vegan]
-  terms: marshmallow, gummy, gummi, kimchi, mincemeat
+  terms: marshmallow, gummy, gummi, kimchi, mincemeat, burger, jerky, pate, breast, thigh, wing
   cancelling_claims: [vegetarian, vegan]
   is_composite: true
 # From wool grease, feathers or milk, or from plants and microbes.
@@ -75,9 +83,10 @@
 - conflicting_diets: [natural]
   terms: >-
     artificial, artificially, synthetic, imitation vanilla|flavor, nature identical, vanillin,
-    ethylvanillin, ethyl maltol, fd and? c, certified color, caramel color|colour|coloring|colouring,
-    color|colour (|: plain? caramel, caramel ( for? color|colour, ammonia|sulphite|sulfite caramel,
-    patent blue, brilliant black, sorbate, sorbic acid, propionate, propionic acid, edta,
-    paraben, methylparaben, diacetate, erythorbate, erythorbic acid, ethoxyquin, natamycin, nisin,
-    dimethyl dicarbonate, hydrogenated starch, polyglycitol, neohesperidin,
+    ethylvanillin, ethyl maltol, fd and? c, certified color,
+    caramel color|colour|coloring|colouring, color|colour (|: plain? caramel,
+    caramel ( for? color|colour, ammonia|sulphite|sulfite caramel, patent blue, brilliant black,
+    sorbate, sorbic acid, propionate, propionic acid, edta, paraben, methylparaben, diacetate,
+    erythorbate, erythorbic acid, ethoxyquin, natamycin, nisin, dimethyl dicarbonate,
+    hydrogenated starch, polyglycitol, neohesperidin,
     e 123|131|142|150|151|155|200|202|203|214|218|234|235|242|262|280|281|282|315|316|385|959

@@ -6,10 +6,11 @@ ignored_terms: >-
   bread and|n butter, cream ale, head cheese, add|into milk|egg|butter|meat|chicken,
   almond|cashew|coconut|oat|rice|soy creamer|yogurt|yoghurt|latte, almond|coconut|oat cheese,
   cookie|fruit|fig|pear|peach|cherry|maple|plant|granola butter, butter blend|green|salad,
-  lemon|lime|orange|fruit curd, golden|tiger milk, circus peanut, grape nut, ginger nut,
-  p nut, nut and|n honey, wild oat, cape cod, oyster cracker, soup and oyster, plant egg,
+  lemon|lime|orange|fruit curd, golden|tiger milk, circus peanut, grape nut, ginger nut, p nut,
+  nut and|n honey, wild oat, cape cod, oyster cracker, soup and oyster, plant egg,
   easter|jelly|bird|chocolate|candy|marshmallow|gum|gummy|gummi|speckled|mini|creme|surprise egg,
-  egg candy|hunt|dye, fish taco sauce|seasoning, swedish|gummy|gummi|candy|jelly|ju|juju|sour|gold|phish fish|shark|lobster,
+  egg candy|hunt|dye, fish taco sauce|seasoning,
+  swedish|gummy|gummi|candy|jelly|ju|juju|sour|gold|phish fish|shark|lobster,
   fish|shark candy|gummy|gummi, gummy|gummi|chocolate|candy frog|pig|rabbit|duck|octopus,
   seafood mix|medley|blend|cocktail|sauce,
   fish|seafood|salmon|shrimp|crab|crawfish seasoning|rub|marinade|boil|fry|batter|breading|breader,
@@ -26,7 +27,5 @@ flavored_foods: >-
 
 # Words of an ingredient list that can account for a food in the name.
 flavoring_words: flavor flavoring flavour flavouring
-# After a gluten-free source, these make it the base of a baked food or a pasta ("rice flour")...
+# After a gluten-free source anywhere in the list, these make it the food's base: "rice flour".
 base_words: flour meal masa noodle pasta tortilla
-# ...and these do not, even at the start of the list ("corn syrup").
-non_base_words: syrup oil lecithin sugar vinegar sauce

@@ -8,15 +8,17 @@ markers:
     contain? trace of|amount|:|(, possible trace, facility, factory, premises, machinery, equipment,
     in|on|at a|an|the same|shared? environment|plant|bakery|kitchen|site|line|area|building,
     same|shared line, handle, handling, cross contact|contamination, contact with,
-    not suitable|recommended|safe, unsuitable, cannot|not|t|no guarantee, unable to guarantee
-  # What follows is an ingredient, also after a precaution.
-  declaration: >-
-    contain :?, ingredient :, allergen :, may also? contain :? one|1|some|any|less|%,
-    oil|shortening|fat ,? ( may contain
+    not be? suitable|recommended|safe, unsuitable, cannot|not|t|no guarantee, unable to guarantee
+  # The allergens that follow are contained, also after a precaution.
+  declaration: "contain :?, allergen :"
+  # Ingredients follow, also after a precaution.
+  ingredient_list: >-
+    ingredient :, may also? contain :? one|1|some|any|less|%, oil|shortening|fat ,? ( may contain
   # Negates a list of terms: "free from gluten, milk and egg".
   list_negation: >-
     free from|of :?, contain no :?, not|t contain|use|process|handle :?, made without :?,
-    suitable|safe for people|those|anyone|individual with, suitable|safe for people|those allergic to
+    suitable|safe for people|those|anyone|individual with,
+    suitable|safe for people|those allergic to
   # Negates one term, or terms joined by "or": "no nitrates or nitrites".
   prefix_negation: no, non, without, zero, not derived|made? from, not made with
   # Negates the preceding term.
@@ -27,7 +29,8 @@ markers:
     that|which also? contain
 
 claims:
-  gluten_free: gf, gluten|grain free, free from|of gluten, no gluten, gluten and wheat|dairy free
+  gluten_free: >-
+    gf, certified? gluten|grain free, free from|of gluten, no gluten, gluten and wheat|dairy free
   dairy_free: dairy|milk free, non dairy, nondairy, dairy and gluten|soy|egg free
   egg_free: egg free, eggless
   nut_free: nut free
@@ -36,7 +39,9 @@ claims:
   vegetarian: vegetarian, meatless, meat free
   organic: organic
 # Phrases that contain a claim but do not make it for the whole food.
-ignored_claims: non vegan|vegetarian|organic, with|contain|from %? certified? organic
+ignored_claims: >-
+  non vegan|vegetarian|organic, with|contain|from %? certified? organic, vegetarian fed|feed|diet,
+  gluten|grain|dairy|milk|egg|nut|soy|soya free range|run|flow|flowing|from|of
 
 # The words of a list of allergens, as in "may contain other tree nuts, milk and mustard".
 allergen_list_words: >-
@@ -56,3 +61,6 @@ negation_modifiers: a an any added artificial synthetic other
 # Words that void a negation or a claim in the same item: "cannot guarantee nut free". "t" is the
 # end of "can't" and "isn't".
 inverting_words: not cannot t unable guarantee
+# After a gluten-free source, these show that it does not replace flour: "corn syrup",
+# "corn and/or soybean oil".
+non_base_words: syrup oil lecithin sugar vinegar sauce and or /

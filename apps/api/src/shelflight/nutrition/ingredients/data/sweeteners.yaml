@@ -5,74 +5,74 @@
   name: Acesulfame potassium
   concern: The WHO advised in 2023 against relying on non-sugar sweeteners for weight control.
   conflicting_diets: [natural]
-  terms: e|ins 950, acesulfame, acesulphame, ace k
+  terms: 950, acesulfame, acesulphame, ace k
 - code: E951
   name: Aspartame
   concern: IARC rated it a possible carcinogen in 2023; people with PKU must avoid it.
   conflicting_diets: [natural]
-  terms: e|ins 951|962, aspartame, nutrasweet
+  terms: 951|962, aspartame, nutrasweet
 - code: E952
   name: Cyclamate
   concern: The FDA banned it in 1970 after studies in rats; the EU permits it within limits.
   conflicting_diets: [natural]
-  terms: e|ins 952, cyclamate, cyclamic acid
+  terms: 952, cyclamate, cyclamic acid
 - code: E954
   name: Saccharin
   concern: The WHO advised in 2023 against relying on non-sugar sweeteners for weight control.
   conflicting_diets: [natural]
-  terms: e|ins 954, saccharin, saccharine
+  terms: 954, saccharin, saccharine
 - code: E955
   name: Sucralose
   concern: The WHO advised in 2023 against relying on non-sugar sweeteners for weight control.
   conflicting_diets: [natural]
-  terms: e|ins 955, sucralose, splenda
+  terms: 955, sucralose, splenda
 - code: E960
   name: Stevia extract
   concern: The WHO advised in 2023 against relying on non-sugar sweeteners for weight control.
-  terms: e|ins 960, stevia, steviol, stevioside, rebaudioside, rebiana, reb a|m
+  terms: 960, stevia, steviol, stevioside, rebaudioside, rebiana, reb a|m
 - code: E961
   name: Neotame
   concern: The WHO advised in 2023 against relying on non-sugar sweeteners for weight control.
   conflicting_diets: [natural]
-  terms: e|ins 961, neotame
+  terms: 961, neotame
 - code: E969
   name: Advantame
   concern: The WHO advised in 2023 against relying on non-sugar sweeteners for weight control.
   conflicting_diets: [natural]
-  terms: e|ins 969, advantame
+  terms: 969, advantame
 
 # Polyols. Erythritol is made by fermentation, and the others by hydrogenation.
 - code: E420
   name: Sorbitol
   concern: The EU requires a laxative warning on foods with over 10% added sugar alcohols.
   conflicting_diets: [natural]
-  terms: e|ins 420, sorbitol
+  terms: 420, sorbitol
 - code: E421
   name: Mannitol
   concern: The EU requires a laxative warning on foods with over 10% added sugar alcohols.
   conflicting_diets: [natural]
-  terms: e|ins 421, mannitol
+  terms: 421, mannitol
 - code: E953
   name: Isomalt
   concern: The EU requires a laxative warning on foods with over 10% added sugar alcohols.
   conflicting_diets: [natural]
-  terms: e|ins 953, isomalt
+  terms: 953, isomalt
 - code: E965
   name: Maltitol
   concern: The EU requires a laxative warning on foods with over 10% added sugar alcohols.
   conflicting_diets: [natural]
-  terms: e|ins 965, maltitol
+  terms: 965, maltitol
 - code: E966
   name: Lactitol
   concern: The EU requires a laxative warning on foods with over 10% added sugar alcohols.
   conflicting_diets: [natural, vegan]
-  terms: e|ins 966, lactitol
+  terms: 966, lactitol
 - code: E967
   name: Xylitol
   concern: The EU requires a laxative warning on foods with over 10% added sugar alcohols.
   conflicting_diets: [natural]
-  terms: e|ins 967, xylitol
+  terms: 967, xylitol
 - code: E968
   name: Erythritol
   concern: EFSA set a daily limit in 2023 because larger amounts cause diarrhea.
-  terms: e|ins 968, erythritol
+  terms: 968, erythritol
