@@ -4,6 +4,8 @@ import Search from 'lucide-react-native/icons/search';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import UserRound from 'lucide-react-native/icons/user-round';
 
+import { useInterruptedRequestRecovery } from '@/modules/product-requests/hooks/useInterruptedRequestRecovery';
+
 import { FloatingTabBar } from './FloatingTabBar';
 
 const TABS = [
@@ -14,6 +16,8 @@ const TABS = [
 ];
 
 export function TabNavigator() {
+  useInterruptedRequestRecovery();
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
       {TABS.map(({ name, title, Icon }) => (

@@ -11,6 +11,7 @@ const VARIANT_STYLES = {
   secondary: { className: 'border border-line-strong bg-card', color: colorTokens.ink.primary },
   destructive: { className: 'bg-red-dot', color: colorTokens.ink.inverse },
   text: { className: 'px-0', color: colorTokens.brand.action },
+  mutedText: { className: 'px-0', color: colorTokens.ink.secondary },
   destructiveText: { className: 'px-0', color: colorTokens.red.text },
 };
 

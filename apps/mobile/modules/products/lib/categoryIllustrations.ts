@@ -39,7 +39,7 @@ import riceCracker from '@iconify-icons/fluent-emoji-flat/rice-cracker';
 import salt from '@iconify-icons/fluent-emoji-flat/salt';
 import sandwich from '@iconify-icons/fluent-emoji-flat/sandwich';
 import sheafOfRice from '@iconify-icons/fluent-emoji-flat/sheaf-of-rice';
-import shoppingCart from '@iconify-icons/fluent-emoji-flat/shopping-cart';
+import shoppingBags from '@iconify-icons/fluent-emoji-flat/shopping-bags';
 import spaghetti from '@iconify-icons/fluent-emoji-flat/spaghetti';
 
 import type { IllustrationSource } from '@/shared/components/Illustration';
@@ -96,5 +96,5 @@ export const CATEGORY_ILLUSTRATIONS: Record<CategoryGroup, CategoryIllustration>
   Baking: { source: pie, backgroundColor: cream },
   Seasonings: { source: salt, backgroundColor: sky },
   'Baby food': { source: babyBottle, backgroundColor: lilac },
-  Other: { source: shoppingCart, backgroundColor: mint },
+  Other: { source: shoppingBags, backgroundColor: mint },
 };

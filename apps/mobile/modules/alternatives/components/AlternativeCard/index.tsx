@@ -16,7 +16,11 @@ import type { Alternative, ProductSummary } from '@/shared/lib/generated';
 import { playSelectionHaptic } from '@/shared/lib/haptics';
 import { mergeClassNames } from '@/shared/lib/mergeClassNames';
 
-import { describeDifference, isImprovement } from '../../lib/nutrientDifferences';
+import {
+  describeDifference,
+  isImprovement,
+  selectKeyDifferences,
+} from '../../lib/nutrientDifferences';
 import { AlternativeSummary } from './AlternativeSummary';
 import { ComparisonTable } from './ComparisonTable';
 
@@ -27,7 +31,8 @@ interface AlternativeCardProps {
 }
 
 export function AlternativeCard({ original, alternative, isBest }: AlternativeCardProps) {
-  const { product, nutrientDifferences } = alternative;
+  const { product } = alternative;
+  const differences = selectKeyDifferences(alternative.nutrientDifferences);
   const searchScope = useSearchScope();
   const [expansionOverride, setExpansionOverride] = useState<boolean>();
   const isExpanded = expansionOverride ?? isBest;
@@ -55,16 +60,13 @@ export function AlternativeCard({ original, alternative, isBest }: AlternativeCa
       />
       <Pressable
         role="button"
-        aria-label={[
-          `Compare ${product.name}`,
-          ...nutrientDifferences.map(describeDifference),
-        ].join(', ')}
+        aria-label={[`Compare ${product.name}`, ...differences.map(describeDifference)].join(', ')}
         aria-expanded={isExpanded}
         onPress={toggleComparison}
         className="min-h-touch flex-row items-center gap-2 px-3 py-2.5 active:opacity-70"
       >
         <TagGroup className="flex-1">
-          {nutrientDifferences.map((change) => (
+          {differences.map((change) => (
             <Tag
               key={change.nutrient}
               label={describeDifference(change)}
