@@ -1,9 +1,13 @@
-"""The category taxonomy, loaded from data/categories.yaml."""
+"""The categories and the rules that select them, loaded from data/categories.yaml."""
 
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
+from typing import Annotated, Any, NamedTuple
 
+from pydantic import BeforeValidator, ConfigDict, with_config
+
+from shelflight.nutrition.categories.terms import Terms
 from shelflight.nutrition.data_files import load_data_file
 
 
@@ -55,25 +59,78 @@ class CategoryGroup(StrEnum):
     OTHER = "Other"
 
 
+class AmountRange(NamedTuple):
+    minimum: float
+    maximum: float
+
+
 @dataclass(frozen=True, slots=True)
 class Category:
-    """A set of foods that replace one another in a basket."""
+    """A set of foods that replace one another in a basket. The data file explains each field."""
 
     name: str
     group: CategoryGroup
-    energy_kcal: tuple[float, float] | None = None
-    nouns: tuple[str, ...] = ()
+    energy: AmountRange | None = None
+    fat: AmountRange | None = None
+    carbs: AmountRange | None = None
+    protein: AmountRange | None = None
+    sugar: AmountRange | None = None
+    sodium: AmountRange | None = None
+    energy_floor: float = 0
+    sugar_floor: float = 0
+    sodium_floor: float = 0
+
+
+@dataclass(frozen=True, slots=True)
+class Rule:
+    category: str
+    nouns: Terms = frozenset()
+    flavors: Terms = frozenset()
+    keywords: Terms = frozenset()
+    unless: Terms = frozenset()
+    final: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class Family:
+    rules: tuple[Rule, ...]
+    nouns: Terms = frozenset()
+    flavors: Terms = frozenset()
+    unless: Terms = frozenset()
+
+
+@dataclass(frozen=True, slots=True)
+class SourceEntry:
+    names: str
+    groups: frozenset[CategoryGroup] = frozenset()
+    noun: Terms = frozenset()
+    keywords: Terms = frozenset()
+
+
+def _flatten_groups(groups: dict[str, dict[str, dict[str, Any]]]) -> dict[str, dict[str, Any]]:
+    return {
+        name: {"name": name, "group": group, **fields}
+        for group, fields_by_name in groups.items()
+        for name, fields in fields_by_name.items()
+    }
+
+
+@with_config(ConfigDict(extra="forbid"))
+@dataclass(frozen=True, slots=True)
+class Taxonomy:
+    categories: Annotated[dict[str, Category], BeforeValidator(_flatten_groups)]
+    families: tuple[Family, ...]
+    sources: tuple[SourceEntry, ...]
 
 
 @cache
-def _index_categories() -> dict[str, Category]:
-    categories = load_data_file(__package__, "categories.yaml", list[Category])
-    return {category.name: category for category in categories}
+def load_taxonomy() -> Taxonomy:
+    return load_data_file(__package__, "categories.yaml", Taxonomy)
 
 
 def list_categories() -> list[Category]:
-    return list(_index_categories().values())
+    return list(load_taxonomy().categories.values())
 
 
 def get_category(name: str) -> Category | None:
-    return _index_categories().get(name)
+    return load_taxonomy().categories.get(name)
