@@ -125,6 +125,10 @@ def test_coconut_and_shea_are_not_tree_nuts(ingredients):
     assert analysis.allergens | analysis.trace_allergens == set()
 
 
+def test_additive_class_named_after_a_wheat_food_is_not_gluten():
+    assert detect_allergens("Corn, dough conditioner, flour treatment agent").allergens == set()
+
+
 @pytest.mark.parametrize(
     ("ingredients", "expected"),
     [

@@ -38,7 +38,8 @@ def parse_text(text: str) -> ParsedText:
     parsed = ParsedText(words, _find_claims(words), set(), set(), set())
     for start, end, kind in _MARKER_MATCHER.find_matches(words):
         if kind in (MarkerKind.PRECAUTION, MarkerKind.DECLARATION):
-            parsed.allergen_list_indices.update(_find_allergen_list_range(words, end))
+            list_end = skip_words(words, end, STATEMENTS.allergen_list_words)
+            parsed.allergen_list_indices.update(range(end, list_end))
         if kind is MarkerKind.PRECAUTION:
             parsed.precautionary_indices.update(range(end, _find_precaution_end(words, end)))
         elif kind in (MarkerKind.DECLARATION, MarkerKind.INGREDIENT_LIST):
@@ -50,7 +51,7 @@ def parse_text(text: str) -> ParsedText:
 
 
 def collect_claims(*texts: str) -> frozenset[Claim]:
-    """Return the claims anywhere in `texts`, which are product or brand names."""
+    """Return the claims anywhere in `texts`, whichever ingredient they qualify."""
     return frozenset(claim for text in texts for _, _, claim in parse_text(text).claims)
 
 
@@ -60,10 +61,6 @@ def _find_claims(words: Words) -> list[tuple[int, int, Claim]]:
         for start, end, claim in _CLAIM_MATCHER.find_matches(words)
         if claim and not is_inverted(words, start, end)
     ]
-
-
-def _find_allergen_list_range(words: Words, start: int) -> range:
-    return range(start, skip_words(words, start, STATEMENTS.allergen_list_words))
 
 
 def _find_precaution_end(words: Words, start: int) -> int:

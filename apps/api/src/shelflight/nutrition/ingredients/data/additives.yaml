@@ -111,7 +111,7 @@
   substitutes: mono thiamin thiamine
 - code: E310
   name: Propyl gallate
-  concern: EFSA set a daily limit in 2014 and found that high consumers might exceed it.
+  concern: EFSA set a daily limit in 2014, based on the effects of high doses in rats.
   conflicting_diets: [natural]
   terms: 310, propyl gallate
 - code: E319

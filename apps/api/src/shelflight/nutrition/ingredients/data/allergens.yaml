@@ -10,10 +10,11 @@
     buck wheat flour?, tree? nut ( coconut|shea ), tree? nut ( shea nut ), coco nut, nut meg,
     egg plant|fruit, tiger|shea|kola|cola|palm|corn|betel|fox|bread|sunflower nut, water chestnut,
     chestnut mushroom, oyster|lobster|abalone mushroom, crab apple, oyster plant,
-    flour treatment|improver, malt dextrin, root|ginger|birch beer, ginger ale, custard apple,
-    bread fruit, spaghetti squash, scallop squash, salmon berry, water kefir, kefir lime,
-    caviar lentil, rice cake|cracker, king oyster, sea spaghetti, donut|doughnut peach, wafer thin,
-    anti cake, pasta|pizza|spaghetti sauce, wholemeal basmati? rice, malt scotch? whisky|whiskey,
+    flour treatment|improver, dough conditioner|conditioning|improver|relaxer|strengthener,
+    malt dextrin, root|ginger|birch beer, ginger ale, custard apple, bread fruit, spaghetti squash,
+    scallop squash, salmon berry, water kefir, kefir water, kefir lime, caviar lentil,
+    rice cake|cracker, king oyster, sea spaghetti, donut|doughnut peach, wafer thin, anti cake,
+    pasta|pizza|spaghetti sauce, wholemeal basmati? rice, malt scotch? whisky|whiskey,
     romano pepper|bean
 
 # Gluten
@@ -26,7 +27,7 @@
   terms: gluten, malt, malted extract|syrup|flour|grain, semolina, farina
   substitutes: corn maize rice sorghum millet buckwheat tapioca potato
 - allergens: [gluten]
-  terms: oat, oatmeal, avena, avenin
+  terms: oat, oatmeal, avena
   cancelling_claims: [gluten_free]
   inherits_claims: true
 # Cereal grass has no gluten, but its harvest can include grains.
@@ -45,7 +46,7 @@
   terms: milk, milk yogurt|yoghurt|kefir|creamer
   substitutes: >-
     coconut almond cashew macadamia hazelnut walnut pistachio pecan peanut nut soy soya soybean oat
-    rice hemp flax flaxseed pea quinoa sesame plant
+    rice hemp flax flaxseed pea quinoa sesame potato plant
   cancelling_claims: [dairy_free, vegan]
 - allergens: [dairy]
   terms: butter

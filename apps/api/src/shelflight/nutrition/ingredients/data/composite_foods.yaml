@@ -53,11 +53,11 @@
 
 - allergens: [dairy]
   terms: >-
-    half and half, latte, alternative to cheese|cheddar|milk|yogurt|yoghurt|butter|cream,
-    white chocolate, creamer, custard, cheesecake, butterscotch, toffee, fudge, ganache, eggnog,
-    alfredo, bechamel, mornay, hollandaise, bearnaise, carbonara, fondue, tzatziki, raita, pesto,
-    ranch|caesar dressing, brioche, croissant, shortbread, tiramisu, quiche,
-    cheese|milk|yogurt|butter|cream alternative|substitute
+    half and half, latte, vegetable ghee, alternative to cheese|milk|yogurt|yoghurt|butter|cream,
+    alternative to cheddar|mozzarella cheese?, white chocolate, creamer, custard, cheesecake,
+    butterscotch, toffee, fudge, ganache, eggnog, alfredo, bechamel, mornay, hollandaise, bearnaise,
+    carbonara, fondue, tzatziki, raita, pesto, ranch|caesar dressing, brioche, croissant,
+    shortbread, tiramisu, quiche, dairy|cheese|milk|yogurt|butter|cream alternative|substitute
   cancelling_claims: [dairy_free, vegan]
   is_composite: true
 # US rules allow caseinate in a "non-dairy" creamer.

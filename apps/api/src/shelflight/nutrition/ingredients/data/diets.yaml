@@ -7,7 +7,9 @@
     coconut|nut|walnut|pecan|fruit|crab|clam|lobster meat, kidney bean, red|white kidney,
     lamb lettuce, beef|steak tomato, beef steak tomato, hen of the wood, turkey tail|fig|berry,
     pigeon pea, blood orange, chicken|hen|duck|quail|goose egg, honey dew|bush|crisp,
-    steak|poultry|hamburger seasoning|spice|sauce|bun, of|in turkey, hot dog bun|roll
+    steak|poultry|hamburger seasoning|spice|sauce|bun, product|produce of turkey,
+    grown|made|packed|produced in turkey, vegetable suet|lard, soy|soya chorizo|meat|sausage,
+    hot dog bun|roll
 
 # Meat and slaughter products
 - conflicting_diets: [vegetarian]
@@ -27,7 +29,7 @@
     intestine, pepsin, chondroitin, cricket, mealworm, grasshopper, insect, sea urchin|cucumber,
     e 441|542, not suitable for a? vegetarian, unsuitable for vegetarian,
     not suitable for vegan and|or vegetarian
-  substitutes: soy soya vegetable veggie mushroom cauliflower coconut tempeh tofu
+  substitutes: veggie tempeh tofu
   cancelling_claims: [vegetarian, vegan]
 
 # Other animal products

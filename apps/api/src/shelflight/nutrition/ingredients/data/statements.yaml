@@ -40,7 +40,8 @@ claims:
   organic: organic
 # Phrases that contain a claim but do not make it for the whole food.
 ignored_claims: >-
-  non vegan|vegetarian|organic, with|contain|from %? certified? organic, vegetarian fed|feed|diet,
+  non vegan|vegetarian|organic, with|contain|from %? certified? organic,
+  vegetarian grain? fed|feed|diet|raised,
   gluten|grain|dairy|milk|egg|nut|soy|soya free range|run|flow|flowing|from|of
 
 # The words of a list of allergens, as in "may contain other tree nuts, milk and mustard".
