@@ -1,0 +1,1 @@
+export { CuratorQueueScreen as default } from '@/modules/curation/components/CuratorQueueScreen';

@@ -1,0 +1,1 @@
+export { RejectRequestScreen as default } from '@/modules/curation/components/RejectRequestScreen';

@@ -1,0 +1,58 @@
+import axios from 'axios';
+import { Asset } from 'expo-asset';
+
+import type { Camera, CaptureResult, UploadFile } from '@/shared/lib/platform/camera';
+import { resizePhoto } from '@/shared/lib/platform/resizePhoto';
+
+import { promptForOption } from './promptForOption';
+
+/** Drawings of an invented product, larger than 1600 px so that they are resized. */
+const SAMPLE_PHOTOS = [
+  { label: 'Front of the pack', assetModule: require('./photos/front.jpg') as number },
+  { label: 'Nutrition label', assetModule: require('./photos/nutrition.jpg') as number },
+  { label: 'Ingredient list', assetModule: require('./photos/ingredients.jpg') as number },
+];
+
+/** Undefined until the user has been asked. A reload resets it. */
+let isPermissionGranted: boolean | undefined;
+
+async function requestPermission(): Promise<void> {
+  const answer = await promptForOption({
+    title: 'Camera permission',
+    message: 'This development sheet replaces the system prompt and the Settings app.',
+    options: ['Allow camera', 'Deny camera'],
+  });
+  isPermissionGranted = answer === 'Allow camera';
+}
+
+async function takePhoto(): Promise<CaptureResult> {
+  if (isPermissionGranted === undefined) await requestPermission();
+  if (!isPermissionGranted) return { status: 'denied' };
+
+  const answer = await promptForOption({
+    title: 'Test camera',
+    message: 'Choose a sample photo.',
+    options: SAMPLE_PHOTOS.map(({ label }) => label),
+  });
+  const sample = SAMPLE_PHOTOS.find(({ label }) => label === answer);
+  if (!sample) return { status: 'cancelled' };
+
+  const asset = await Asset.fromModule(sample.assetModule).downloadAsync();
+  return { status: 'captured', uri: await resizePhoto(asset.localUri ?? asset.uri) };
+}
+
+/** Returns a Blob, which a browser's `FormData` needs, with the fields that React Native's reads. */
+async function createUploadFile(uri: string): Promise<UploadFile> {
+  const { data: blob } = await axios.get<Blob>(uri, { responseType: 'blob' });
+  return Object.assign(blob, { uri, name: 'photo.jpg' });
+}
+
+/** Offers sample photos in place of a camera, in a browser, a simulator or on a phone. */
+export const devCamera: Camera = {
+  takePhoto,
+  recoverPhoto: () => Promise.resolve({ status: 'cancelled' }),
+  createUploadFile,
+  // Copies of the sample photos hold nothing private.
+  deletePhoto: () => undefined,
+  openSettings: requestPermission,
+};

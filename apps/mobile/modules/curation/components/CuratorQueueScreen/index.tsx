@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { SessionExpiredNotice } from '@/modules/session/components/SessionExpiredNotice';
+import { NavigationHeader } from '@/shared/components/NavigationHeader';
+
+import { CuratorGate } from '../CuratorGate';
+import { SegmentedControl } from '../SegmentedControl';
+import { DraftsSection } from './DraftsSection';
+import { ReportedReviewsSection } from './ReportedReviewsSection';
+import { RequestsSection } from './RequestsSection';
+
+const SECTIONS = [
+  { value: 'requests', label: 'Requests' },
+  { value: 'drafts', label: 'Drafts' },
+  { value: 'reviews', label: 'Reported reviews' },
+] as const;
+
+function CuratorQueue({ curatorId }: { curatorId: string }) {
+  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('requests');
+
+  return (
+    <>
+      <NavigationHeader title="Curator queue" />
+      <View className="gap-stack px-gutter pb-stack">
+        <SegmentedControl
+          accessibilityLabel="Queue section"
+          options={SECTIONS}
+          selectedValue={section}
+          onChange={setSection}
+        />
+        <SessionExpiredNotice />
+      </View>
+      {section === 'requests' && <RequestsSection curatorId={curatorId} />}
+      {section === 'drafts' && <DraftsSection curatorId={curatorId} />}
+      {section === 'reviews' && <ReportedReviewsSection curatorId={curatorId} />}
+    </>
+  );
+}
+
+export function CuratorQueueScreen() {
+  return <CuratorGate>{(curatorId) => <CuratorQueue curatorId={curatorId} />}</CuratorGate>;
+}

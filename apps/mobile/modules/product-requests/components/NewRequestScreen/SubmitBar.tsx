@@ -1,0 +1,65 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { View } from 'react-native';
+
+import { ActionBar } from '@/shared/components/ActionBar';
+import { AppText } from '@/shared/components/AppText';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+
+import type { UploadProgress } from '../../api/submitRequest';
+import type { RequestSubmission } from '../../hooks/useRequestSubmission';
+
+interface SubmitBarProps {
+  submission: RequestSubmission;
+  isDisabled: boolean;
+  onSubmit: () => void;
+}
+
+function UploadStatus({ photoIndex, photoCount, fraction }: UploadProgress) {
+  const percentage = Math.round((100 * (photoIndex + fraction)) / photoCount);
+
+  return (
+    <View className="gap-1.5 pb-1">
+      <View className="flex-row justify-between">
+        <AppText variant="footnote" weight="semibold">
+          Uploading photo {photoIndex + 1} of {photoCount}
+        </AppText>
+        <AppText variant="footnote" color="secondary">
+          {percentage}%
+        </AppText>
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Upload"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percentage}
+        className="h-1.5 overflow-hidden rounded-full bg-line-subtle"
+      >
+        <View className="h-full bg-brand-action" style={{ width: `${percentage}%` }} />
+      </View>
+    </View>
+  );
+}
+
+export function SubmitBar({ submission, isDisabled, onSubmit }: SubmitBarProps) {
+  const { error, isPending, progress } = submission;
+
+  return (
+    <ActionBar>
+      {progress && <UploadStatus {...progress} />}
+      {error && (
+        <Notice tone="red" icon={CircleAlert} title="Not sent yet" message={error.message} />
+      )}
+      <Button
+        label={error ? 'Retry' : 'Submit'}
+        icon={error ? RotateCw : undefined}
+        isLoading={isPending}
+        isDisabled={isDisabled}
+        onPress={onSubmit}
+      />
+    </ActionBar>
+  );
+}
