@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { TONE_STYLES, type Tone } from '@/shared/constants/tones';
+import { useIsCompactLayout } from '@/shared/hooks/useIsCompactLayout';
 import { mergeClassNames } from '@/shared/lib/mergeClassNames';
 
 import { AppText } from './AppText';
@@ -22,15 +23,20 @@ export function EmptyState({
   tone = 'green',
   children,
 }: EmptyStateProps) {
+  const isCompact = useIsCompactLayout();
+
   return (
-    <View className="items-center gap-2 px-gutter pb-6 pt-12">
+    <View
+      className={mergeClassNames('items-center gap-2 pb-6', isCompact ? 'pt-5' : 'px-gutter pt-12')}
+    >
       <View
         className={mergeClassNames(
-          'mb-3 size-32 items-center justify-center rounded-full',
+          'mb-3 items-center justify-center rounded-full',
+          isCompact ? 'size-24' : 'size-32',
           TONE_STYLES[tone].fillClassName,
         )}
       >
-        <Illustration source={illustration} size={68} />
+        <Illustration source={illustration} size={isCompact ? 52 : 68} />
       </View>
       <AppText variant="headline" className="text-center">
         {title}

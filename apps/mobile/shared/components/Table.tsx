@@ -16,7 +16,7 @@ interface TableHeaderProps {
 
 export function TableHeader({ label, columnLabels }: TableHeaderProps) {
   return (
-    <View accessible className="flex-row gap-1 pb-2">
+    <View accessible className="flex-row items-end gap-1 pb-2">
       <AppText variant="caption" color="secondary" className="basis-[36%]">
         {label}
       </AppText>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { ProductThumbnail } from '@/modules/products/components/ProductThumbnail';
 import { AppText } from '@/shared/components/AppText';
 import { StarRating } from '@/shared/components/StarRating';
+import { useIsCompactLayout } from '@/shared/hooks/useIsCompactLayout';
 import { formatAmount, formatCount } from '@/shared/lib/formatting';
 import type { ProductResponse } from '@/shared/lib/generated';
 
@@ -39,15 +40,16 @@ function ReviewsLink({
 }
 
 export function ProductHeading({ product }: { product: ProductResponse }) {
+  const isCompact = useIsCompactLayout();
   const { name, brand, servingSizeG, servingUnit } = product;
   const servingText =
     servingSizeG !== null && `${formatAmount(servingSizeG, servingUnit)}\u00A0serving`;
   const subtitle = [brand, servingText].filter(Boolean).join(' · ');
 
   return (
-    <View className="flex-row items-center gap-3.5">
-      <ProductThumbnail product={product} size={96} />
-      <View className="flex-1 gap-0.5">
+    <View className="flex-row gap-3.5">
+      <ProductThumbnail product={product} size={isCompact ? 72 : 96} />
+      <View className="flex-1 justify-center gap-0.5">
         <AppText variant={name.length > MAX_HEADLINE_LENGTH ? 'heading' : 'headline'}>
           {name}
         </AppText>

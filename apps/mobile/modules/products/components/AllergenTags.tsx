@@ -11,7 +11,7 @@ interface AllergenTagsProps {
   avoidedAllergens: readonly Allergen[];
 }
 
-/** Lists every allergen and trace of a product, with the avoided ones in red. */
+/** Lists every allergen and trace of a product, with the avoided ones first and in red. */
 export function AllergenTags({ product, avoidedAllergens }: AllergenTagsProps) {
   const tags = [
     ...product.allergens.map((allergen) => ({ allergen, label: ALLERGEN_LABELS[allergen] })),
@@ -21,16 +21,17 @@ export function AllergenTags({ product, avoidedAllergens }: AllergenTagsProps) {
     })),
   ];
   if (tags.length === 0) return null;
+  const avoidedTags = tags.filter(({ allergen }) => avoidedAllergens.includes(allergen));
+  const otherTags = tags.filter((tag) => !avoidedTags.includes(tag));
 
   return (
     <TagGroup>
-      {tags.map(({ allergen, label }) =>
-        avoidedAllergens.includes(allergen) ? (
-          <Tag key={label} label={label} tone="red" icon={TriangleAlert} />
-        ) : (
-          <Tag key={label} label={label} />
-        ),
-      )}
+      {avoidedTags.map(({ label }) => (
+        <Tag key={label} label={label} tone="red" icon={TriangleAlert} />
+      ))}
+      {otherTags.map(({ label }) => (
+        <Tag key={label} label={label} />
+      ))}
     </TagGroup>
   );
 }

@@ -11,15 +11,12 @@ export function DataAttribution({ products }: { products: Pick<ProductSummary, '
   return (
     <View className="items-center pt-3">
       <AppText variant="caption" color="secondary" className="text-center">
-        Includes data and photos from Open Food Facts contributors.
+        Includes data (ODbL) and photos (CC BY-SA) from Open Food Facts contributors.
       </AppText>
       <View className="flex-row flex-wrap justify-center gap-x-4">
         <ExternalLink label="Open Food Facts" url="https://world.openfoodfacts.org" />
-        <ExternalLink label="Data: ODbL" url="https://opendatacommons.org/licenses/odbl/1-0/" />
-        <ExternalLink
-          label="Photos: CC BY-SA"
-          url="https://creativecommons.org/licenses/by-sa/3.0/"
-        />
+        <ExternalLink label="ODbL" url="https://opendatacommons.org/licenses/odbl/1-0/" />
+        <ExternalLink label="CC BY-SA" url="https://creativecommons.org/licenses/by-sa/3.0/" />
       </View>
     </View>
   );

@@ -1,5 +1,4 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 
 import type { SearchScope } from '@/modules/filters/stores/searchScopeStore';
 import { PressableCard } from '@/shared/components/Card';
@@ -9,7 +8,7 @@ import type { Allergen, ProductSummary } from '@/shared/lib/generated';
 
 import { openProduct } from '../lib/openProduct';
 import { AllergenWarningTags } from './AllergenWarningTags';
-import { ProductThumbnail } from './ProductThumbnail';
+import { ProductSummaryLayout } from './ProductSummaryLayout';
 import { ProductTitle } from './ProductTitle';
 import { TrafficLightRow } from './TrafficLightRow';
 
@@ -28,26 +27,26 @@ export function ProductCard({
 }: ProductCardProps) {
   return (
     <PressableCard className="gap-2.5" onPress={() => openProduct(product.id, searchScope)}>
-      <View className="flex-row gap-3">
-        <ProductThumbnail product={product} size={72} />
-        <View className="flex-1 gap-1.5">
-          <ProductTitle product={product} />
-          <TrafficLightRow trafficLights={product.trafficLights} />
-          <AllergenWarningTags product={product} avoidedAllergens={avoidedAllergens} />
-          {product.benefitTags.length > 0 && (
-            <TagGroup>
-              {product.benefitTags.map((benefit) => (
-                <Tag
-                  key={benefit}
-                  label={BENEFIT_LABELS[benefit]}
-                  icon={BENEFIT_ICONS[benefit]}
-                  tone="green"
-                />
-              ))}
-            </TagGroup>
-          )}
-        </View>
-      </View>
+      <ProductSummaryLayout
+        product={product}
+        thumbnailSize={72}
+        title={<ProductTitle product={product} />}
+      >
+        <TrafficLightRow trafficLights={product.trafficLights} />
+        <AllergenWarningTags product={product} avoidedAllergens={avoidedAllergens} />
+        {product.benefitTags.length > 0 && (
+          <TagGroup>
+            {product.benefitTags.map((benefit) => (
+              <Tag
+                key={benefit}
+                label={BENEFIT_LABELS[benefit]}
+                icon={BENEFIT_ICONS[benefit]}
+                tone="green"
+              />
+            ))}
+          </TagGroup>
+        )}
+      </ProductSummaryLayout>
       {children}
     </PressableCard>
   );
