@@ -12,6 +12,7 @@ from shelflight.core.database import create_database_engine
 from shelflight.core.settings import Settings
 from shelflight.models.user import UserRole
 from tests.support.accounts import create_account
+from tests.support.products import create_product
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -92,3 +93,8 @@ def other_member(session):
 @pytest.fixture
 def curator(session):
     return create_account(session, "Casey", role=UserRole.CURATOR)
+
+
+@pytest.fixture
+def product(session):
+    return create_product(session)

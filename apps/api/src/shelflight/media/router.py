@@ -37,8 +37,9 @@ def upload_photo(
 def get_photo(
     key: UUID, user: OptionalUser, session: DatabaseSession, settings: AppSettings
 ) -> FileResponse:
+    photo = service.get_readable_photo(session, user, key, settings.media_directory)
+    # A cached private photo would stay readable on the device after sign-out.
+    cache_control = "public, max-age=86400" if photo.is_public else "no-store"
     return FileResponse(
-        service.get_readable_photo_path(session, user, key, settings.media_directory),
-        media_type="image/jpeg",
-        headers={"Cache-Control": "private, max-age=86400", "Vary": "Authorization"},
+        photo.path, media_type="image/jpeg", headers={"Cache-Control": cache_control}
     )

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import dataclass
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
@@ -16,6 +17,12 @@ from shelflight.models.user import User, UserRole
 IS_PUBLIC = exists().where(Product.image_photo_key == Photo.key, IS_PUBLISHED)
 
 
+@dataclass(frozen=True)
+class PhotoFile:
+    path: Path
+    is_public: bool
+
+
 def store_photo(session: Session, user: User, file: BinaryIO, media_directory: Path) -> Photo:
     content = sanitize_jpeg(file)
     photo = Photo(user_id=user.id)
@@ -25,19 +32,17 @@ def store_photo(session: Session, user: User, file: BinaryIO, media_directory: P
     return photo
 
 
-def get_readable_photo_path(
+def get_readable_photo(
     session: Session, user: User | None, key: UUID, media_directory: Path
-) -> Path:
+) -> PhotoFile:
     """Return the photo's file. A photo that `user` may not read is reported as missing."""
-    statement = select(Photo.key).where(Photo.key == key)
-    if user is None:
-        statement = statement.where(IS_PUBLIC)
-    elif user.role != UserRole.CURATOR:
-        statement = statement.where(IS_PUBLIC | (Photo.user_id == user.id))
     photo_path = get_photo_path(media_directory, key)
-    if session.scalar(statement) is None or not photo_path.is_file():
-        raise NotFoundError("photo_not_found", "We couldn’t find that photo.")
-    return photo_path
+    row = session.execute(select(Photo.user_id, IS_PUBLIC).where(Photo.key == key)).first()
+    if row is not None and photo_path.is_file():
+        owner_id, is_public = row
+        if is_public or (user and (user.id == owner_id or user.role == UserRole.CURATOR)):
+            return PhotoFile(photo_path, is_public)
+    raise NotFoundError("photo_not_found", "We couldn’t find that photo.")
 
 
 def delete_private_photos(session: Session, condition: ColumnElement[bool]) -> Sequence[UUID]:
