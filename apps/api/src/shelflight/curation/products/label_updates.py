@@ -1,12 +1,12 @@
 """Application of a curator's update to a label."""
 
-from dataclasses import replace
+from dataclasses import asdict, replace
 from typing import TypeVar
 
 from shelflight.core.errors import InvalidInputError
 from shelflight.curation.products.schemas import ProductUpdate
 from shelflight.nutrition.label import NutrientValues, ProductLabel
-from shelflight.nutrition.servings import convert_to_per_100g
+from shelflight.nutrition.servings import convert_to_per_100g, convert_to_per_serving
 
 ValueT = TypeVar("ValueT")
 
@@ -22,7 +22,7 @@ def apply_update(label: ProductLabel, update: ProductUpdate) -> ProductLabel:
         ingredients=_coalesce(update.ingredients, label.ingredients),
         serving_size=serving_size,
         serving_unit=_coalesce(update.serving_unit, label.serving_unit),
-        per_100g=_coalesce(_read_nutrients(update, serving_size), label.per_100g),
+        per_100g=_compute_per_100g(label, update, serving_size),
         declared_allergens=frozenset(
             _coalesce(update.declared_allergens, list(label.declared_allergens))
         ),
@@ -37,10 +37,11 @@ def _coalesce(new_value: ValueT | None, current_value: ValueT) -> ValueT:
     return current_value if new_value is None else new_value
 
 
-def _read_nutrients(update: ProductUpdate, serving_size: float | None) -> NutrientValues | None:
-    """Return the update's values per 100 g, or None if it has no nutrition table."""
+def _compute_per_100g(
+    label: ProductLabel, update: ProductUpdate, serving_size: float | None
+) -> NutrientValues:
     if update.per_serving is None:
-        return NutrientValues(**update.per_100g.model_dump()) if update.per_100g else None
+        return NutrientValues(**update.per_100g.model_dump()) if update.per_100g else label.per_100g
     if update.per_100g is not None:
         raise InvalidInputError(
             "ambiguous_nutrients", "Enter nutrients per serving or per 100 g, not both."
@@ -49,4 +50,21 @@ def _read_nutrients(update: ProductUpdate, serving_size: float | None) -> Nutrie
         raise InvalidInputError(
             "serving_size_required", "Enter the serving size to use values per serving."
         )
-    return convert_to_per_100g(NutrientValues(**update.per_serving.model_dump()), serving_size)
+    per_serving = NutrientValues(**update.per_serving.model_dump())
+    unchanged_amounts = _find_unchanged_amounts(label.per_100g, per_serving, serving_size)
+    return replace(convert_to_per_100g(per_serving, serving_size), **unchanged_amounts)
+
+
+def _find_unchanged_amounts(
+    stored_per_100g: NutrientValues, per_serving: NutrientValues, serving_size: float
+) -> dict[str, float | None]:
+    """Return the stored amounts that round to the same value as in `per_serving`.
+
+    Converting those back would shift them: 3.1 g per 100 g is 0.1 g per 4 g, and then 2.5 g.
+    """
+    stored_per_serving = convert_to_per_serving(stored_per_100g, serving_size)
+    return {
+        name: amount
+        for name, amount in asdict(stored_per_100g).items()
+        if getattr(stored_per_serving, name) == getattr(per_serving, name)
+    }
