@@ -62,7 +62,6 @@ def create_app(settings: Settings, identity_verifier: IdentityVerifier) -> FastA
         title="ShelfLight API",
         version=version("shelflight"),
         lifespan=dispose_engine_on_shutdown,
-        max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=build_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
@@ -76,7 +75,8 @@ def create_app(settings: Settings, identity_verifier: IdentityVerifier) -> FastA
     register_error_handlers(app)
     app.add_middleware(BodyLimitResponseMiddleware)
     for router in ROUTERS:
-        app.include_router(router)
+        # A limit set on the app itself would respond outside the middleware above.
+        app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
     return app
 
 

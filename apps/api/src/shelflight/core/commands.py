@@ -39,7 +39,7 @@ def open_connection(database_url: str) -> Iterator[Connection]:
 
 
 def require_schema(connection: Connection) -> None:
-    if not inspect(connection).has_table("alembic_version"):
+    if not inspect(connection).has_table("products"):
         raise SystemExit("The database at DATABASE_URL has no schema. Run `npm run db:migrate`.")
 
 
