@@ -10,6 +10,7 @@ from shelflight.catalog_import.commands import app as catalog_commands
 from shelflight.core.settings import Settings
 from shelflight.main import run_server
 from shelflight.media.commands import app as media_commands
+from shelflight.search.commands import app as search_commands
 
 app = typer.Typer(
     help="ShelfLight server commands.",
@@ -21,6 +22,7 @@ app.command("serve")(run_server)
 app.add_typer(catalog_commands, name="catalog")
 app.add_typer(account_commands, name="users")
 app.add_typer(media_commands, name="media")
+app.add_typer(search_commands, name="search")
 
 
 @app.command()
