@@ -46,7 +46,7 @@ async function renderFirstUserList() {
 
 test("signing out leaves none of the account's data on the device", async () => {
   const { app, tokenStorage } = await renderFirstUserList();
-  await pressButton('Oatcakes');
+  await pressButton(/^Oatcakes/);
   await screen.findByText('Ingredients');
   await pressButton('Back');
   await app.setNetwork('offline');

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { FakeApi, FakeApiError } from '@/test/FakeApi';
@@ -23,7 +23,9 @@ function createCatalogApi() {
 }
 
 async function browseToAlternatives() {
-  await pressButton('heart healthy');
+  await userEvent.type(await screen.findByPlaceholderText('Food, brand or ingredient'), 'cereal', {
+    submitEditing: true,
+  });
   await pressButton(/Honey Clusters/);
   await pressButton(/See healthier options/);
   return screen.findByText('Plain Oats');

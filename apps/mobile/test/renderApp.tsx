@@ -30,9 +30,9 @@ export async function advanceTime(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** Returns every AsyncStorage entry, once pending writes have finished. */
-export async function readStorage() {
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+/** Returns every AsyncStorage entry after `delayMs`, by default when writes have finished. */
+export async function readStorage(delayMs = CACHE_WRITE_DELAY_MS) {
+  await advanceTime(delayMs);
   return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) as [string, string][];
 }
 
@@ -102,8 +102,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
     },
 
     /** Ends the process and launches again. Only AsyncStorage and the token storage survive. */
-    async restart(initialUrl = url) {
-      const entries = await readStorage();
+    async restart(initialUrl = url, { delayMs = CACHE_WRITE_DELAY_MS } = {}) {
+      const entries = await readStorage(delayMs);
       await view.unmount();
       jest.clearAllTimers();
       await resetProcess(entries);

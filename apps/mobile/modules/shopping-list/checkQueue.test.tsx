@@ -127,6 +127,17 @@ test('a slow refresh that predates a check does not revert it', async () => {
   expect(getCheckedOnScreen()).toEqual(['Rice']);
 });
 
+test('a check survives the app being killed just after the server confirmed it', async () => {
+  const { app, getCheckedOnServer } = await renderList();
+  await toggleCheckboxes('Soup');
+  expect(getCheckedOnServer()).toEqual(['Soup']);
+  await app.setNetwork('offline');
+
+  await app.restart('/list', { delayMs: 0 });
+
+  expect(getCheckedOnScreen()).toEqual(['Soup']);
+});
+
 test('queued checks sync while another screen is open', async () => {
   const { app, getCheckedOnServer } = await renderList();
   await app.setNetwork('offline');

@@ -10,8 +10,11 @@ export function useAccountUpdate(): (changes: UserUpdate) => Promise<void> {
 
   return async (changes) => {
     const { data: user } = await updateCurrentUser({ body: changes });
+    const queryKey = queryKeys.currentUser(user.id);
     // A refresh that started before the change would restore the old values.
-    await queryClient.cancelQueries({ queryKey: queryKeys.currentUser(user.id) });
+    await queryClient.cancelQueries({ queryKey });
     updateSessionUser(user);
+    // The response may predate a concurrent change to another field.
+    void queryClient.invalidateQueries({ queryKey });
   };
 }

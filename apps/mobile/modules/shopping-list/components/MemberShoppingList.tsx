@@ -16,6 +16,7 @@ import { useShoppingList } from '../hooks/useShoppingList';
 import { enqueueCheck } from '../stores/checkQueueStore';
 import { CartProgressBar } from './CartProgressBar';
 import { ClearCheckedButton } from './ClearCheckedButton';
+import { GuestShoppingList } from './GuestShoppingList';
 import { ShoppingListRow } from './ShoppingListRow';
 
 function EmptyShoppingList() {
@@ -37,6 +38,7 @@ export function MemberShoppingList({ userId }: { userId: string }) {
   const itemCount = items?.length ?? 0;
   const checkedCount = items?.filter((item) => item.checked).length ?? 0;
 
+  if (!items && !hasActiveSession) return <GuestShoppingList />;
   return (
     <>
       <TabScreenTitle

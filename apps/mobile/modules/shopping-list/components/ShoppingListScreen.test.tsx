@@ -18,9 +18,13 @@ async function renderList(items: ShoppingListItemResponse[], user = buildUser())
 }
 
 async function deleteItem(name: string) {
-  await fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
+  await fireEvent(
+    screen.getByRole('button', { name: new RegExp(`^${name}`) }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'delete' },
+    },
+  );
 }
 
 async function clearChecked() {

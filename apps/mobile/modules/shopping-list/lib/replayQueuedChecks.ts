@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { useSessionStore } from '@/modules/session/stores/sessionStore';
+import { storeCacheImmediately } from '@/shared/lib/query/cachePersistence';
 
 import { saveItemChanges } from '../api/saveItemChanges';
 import {
@@ -18,6 +19,8 @@ function getNextCheck(): QueuedCheck | undefined {
 async function sendChecksInOrder(queryClient: QueryClient): Promise<void> {
   for (let check = getNextCheck(); check; check = getNextCheck()) {
     await saveItemChanges(queryClient, check, { checked: check.checked });
+    // If the app is killed here, either the stored queue or the stored cache has the value.
+    await storeCacheImmediately(queryClient);
     removeQueuedChecks([check]);
   }
 }

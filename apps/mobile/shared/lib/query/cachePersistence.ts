@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { partialMatchKey, type Query } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { partialMatchKey, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientSave,
+  type PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { deserializeCache, serializeCache } from './cacheSerialization';
@@ -27,6 +30,11 @@ export function createPersistOptions(): PersistQueryClientProviderProps['persist
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery },
   };
+}
+
+/** Stores the cache now. The provider's own writes are throttled to one a second. */
+export function storeCacheImmediately(queryClient: QueryClient): Promise<void> {
+  return persistQueryClientSave({ queryClient, ...createPersistOptions() });
 }
 
 export function deleteStoredCache(): Promise<void> {

@@ -15,8 +15,8 @@ export function AboutScreen() {
       <ScreenScrollView>
         <Card title="Four traffic lights">
           <AppText variant="callout">
-            We compare foods per 100 g, and drinks per 100 ml. Green is low, red is high and amber
-            is in between. Gray means the value is missing or looks wrong.
+            We compare foods per 100&nbsp;g, and drinks per 100&nbsp;ml. Green is low, red is high
+            and amber is in between. Gray means the value is missing or looks wrong.
           </AppText>
           <ThresholdTable />
         </Card>

@@ -98,13 +98,16 @@ describe('default exclusions', () => {
   });
 });
 
-test.each([
-  ['curator', 1],
-  ['member', 0],
-] as const)('a %s sees %i rows for the curator queue', async (role, expectedCount) => {
-  await renderAccount({ role });
+test('a curator sees the curator queue', async () => {
+  await renderAccount({ role: 'curator' });
 
-  expect(screen.queryAllByRole('button', { name: 'Curator queue' })).toHaveLength(expectedCount);
+  expect(screen.getByRole('button', { name: 'Curator queue' })).toBeVisible();
+});
+
+test('a member does not see the curator queue', async () => {
+  await renderAccount({ role: 'member' });
+
+  expect(screen.queryByRole('button', { name: 'Curator queue' })).toBeNull();
 });
 
 test('a guest can read where the data comes from', async () => {

@@ -12,6 +12,8 @@ interface ItemCheckboxProps {
 
 /** A 24-point checkbox inside a 44-point touch target, which is the accessible element. */
 export function ItemCheckbox({ label, isChecked, onChange }: ItemCheckboxProps) {
+  const color = isChecked ? colorTokens.brand.action : colorTokens.unknown.dot;
+
   return (
     <Pressable
       role="checkbox"
@@ -23,11 +25,19 @@ export function ItemCheckbox({ label, isChecked, onChange }: ItemCheckboxProps) 
       }}
       className="h-12 w-touch items-center justify-center active:opacity-60"
     >
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <View
+        aria-hidden
+        className="size-6 items-center justify-center rounded-[7px] border-2"
+        style={{
+          borderColor: color,
+          backgroundColor: isChecked ? color : undefined,
+          pointerEvents: 'none',
+        }}
+      >
         <Checkbox
           value={isChecked}
-          color={isChecked ? colorTokens.brand.action : colorTokens.unknown.dot}
-          style={{ width: 24, height: 24, borderRadius: 7 }}
+          color={color}
+          style={{ width: 18, height: 18, opacity: isChecked ? 1 : 0 }}
         />
       </View>
     </Pressable>
