@@ -13,7 +13,8 @@ from shelflight.search.conditions import build_filter_condition
 from shelflight.search.filters import merge_filters
 from shelflight.search.parsing.filter_spelling import correct_filter_spelling, replace_words
 from shelflight.search.parsing.parser import ParsedQuery, parse_query
-from shelflight.search.ranking import Matches, build_tiers, fetch_matches
+from shelflight.search.queries import Matches, fetch_matches
+from shelflight.search.ranking import iterate_tiers
 from shelflight.search.schemas import SearchFilters, SearchPage, SearchParameters
 from shelflight.search.vocabulary import correct_word
 
@@ -44,9 +45,14 @@ def search_products(session: Session, parameters: SearchParameters, base_url: st
 
 def _find_matches(session: Session, query: ParsedQuery, parameters: SearchParameters) -> Matches:
     """Return the requested page and one more match, which shows that a next page exists."""
-    condition = build_filter_condition(merge_filters(parameters, query.filters))
-    offset = (parameters.page - 1) * PAGE_SIZE
-    return fetch_matches(session, build_tiers(query), condition, offset, limit=PAGE_SIZE + 1)
+    filters = merge_filters(parameters, query.filters)
+    return fetch_matches(
+        session,
+        iterate_tiers(query, filters),
+        build_filter_condition(filters),
+        offset=(parameters.page - 1) * PAGE_SIZE,
+        limit=PAGE_SIZE + 1,
+    )
 
 
 def _correct_omissions(session: Session, query: ParsedQuery) -> ParsedQuery:

@@ -41,8 +41,11 @@ milkfat: milk fat
 nonfat: non fat
 oatmilk: oat milk
 poptart: pop tart
+replacement: alternative
+replacer: alternative
 soya: soy
 soymilk: soy milk
+substitute: alternative
 veggie: vegetable
 wholegrain: whole grain
 wholewheat: whole wheat

@@ -47,13 +47,14 @@ class _PhraseTable:
     filter_endings: str
     subjects: list[_FilterRule]
     negations: dict[str, list[str]]
-    ingredients: list[str]
+    compound_words: list[str]
     claims: list[list[str]]
     lactose_free: dict[str, list[str]]
     food_words: frozenset[str]
     compound_foods: list[str]
     conjunctions: list[str]
     stop_words: list[str]
+    packaging_words: list[str]
     look_alikes: list[str]
 
 
@@ -79,7 +80,7 @@ def _iterate_definitions(table: _PhraseTable) -> Iterator[tuple[list[str], Defin
     def add_endings(patterns: list[str]) -> list[str]:
         return [*patterns, *(f"{pattern} {table.filter_endings}" for pattern in patterns)]
 
-    yield table.ingredients, Definition(Role.KEYWORD)
+    yield table.compound_words, Definition(Role.KEYWORD)
     yield table.stop_words, Definition(Role.STOP_WORD)
     yield table.conjunctions, Definition(Role.CONJUNCTION)
     yield [SEPARATOR], Definition(Role.COMMA)
@@ -110,6 +111,7 @@ PHRASE_WORDS = frozenset(
 )
 FOOD_WORDS = _TABLE.food_words
 COMPOUND_FOODS = _stem_patterns(_TABLE.compound_foods)
+PACKAGING_WORDS = _stem_patterns(_TABLE.packaging_words)
 LOOK_ALIKES = _stem_patterns(_TABLE.look_alikes)
 LACTOSE_FREE_FOODS = _stem_patterns(_TABLE.lactose_free["foods"])
 LACTOSE_FREE_CLAIM = _build_claim(_TABLE.lactose_free["claim"])

@@ -80,8 +80,9 @@ negations:
   subject_prefixes: [non, not, zero, "0", 0 g]
   subject_suffixes: [safe]
 
-# Ingredients of several words, which are negated as a whole.
-ingredients:
+# Keywords of several words. They are negated as a whole, and keep their stop words.
+compound_words:
+  - baby|angel food
   - palm|canola|vegetable|seed|sunflower|coconut|olive|hydrogenated oil
   - high fructose corn syrup
   - corn syrup|starch
@@ -151,7 +152,9 @@ stop_words:
   - for kid|child|children|school
   - food|product|item|option|thing|stuff|people|someone
   - healthy|friendly|suitable|certified|only|please
-  - alternative|substitute|replacement
+
+# Product names rarely state these, so a product in the food's own category need not have them.
+packaging_words: [canned, tinned, jarred, bottled, boxed, frozen, fresh, refrigerated]
 
 # Words that are one or two edits from a filter word, but are not misspellings of it.
 look_alikes:
