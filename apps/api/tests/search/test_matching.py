@@ -55,6 +55,12 @@ def test_lactose_free_milk_finds_only_milk_with_that_claim(session, search_names
     assert search_names("lactose free milk") == ["Lactose Free Milk"]
 
 
+def test_everyday_name_finds_the_wording_of_labels(session, search_names):
+    create_product(session, "Balsamic Vinaigrette", category="Vinaigrette")
+
+    assert search_names("salad dressing") == ["Balsamic Vinaigrette"]
+
+
 def test_claim_matches_its_other_wordings(session, search_names):
     create_product(session, "Jam, No Sugar Added")
     create_product(session, "Jam", ingredients="Sugar, plums, no added color.")

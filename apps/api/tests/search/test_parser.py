@@ -60,6 +60,7 @@ def test_negation_excludes_each_allergen(template):
         ("Sugar-Free!", {"sugar_max": 0.5}),
         ("low sodium diet", {"sodium_max": 120}),
         ("no salt", {"sodium_max": 120, "omit": ["salt"]}),
+        ("no salt added", {"omit": ["salt"]}),
         ("organic, all natural", {"diet": ["organic", "natural"]}),
         ("meatless", {"diet": ["vegetarian"]}),
         ("plant-based", {"diet": ["vegan"]}),
@@ -127,7 +128,7 @@ def test_other_negated_ingredients_are_omitted(text, expected_omissions):
     [
         "no added sugar jam",
         "no sugar added jam",
-        "no salt added beans",
+        "unsalted butter",
         "free range eggs",
         "eggs free range",
         "eggs, cage-free",

@@ -47,6 +47,7 @@ soya: soy
 soymilk: soy milk
 substitute: alternative
 veggie: vegetable
+vinaigrette: vinaigrette dressing
 wholegrain: whole grain
 wholewheat: whole wheat
 yoghurt: yogurt

@@ -33,6 +33,7 @@ class Definition:
     role: Role
     filters: SearchFilters = field(default_factory=SearchFilters)
     claim: Keyword = ()
+    synonym: str = ""
 
 
 @dataclass(frozen=True)
@@ -48,6 +49,7 @@ class _PhraseTable:
     subjects: list[_FilterRule]
     negations: dict[str, list[str]]
     compound_words: list[str]
+    synonyms: dict[str, str]
     claims: list[list[str]]
     lactose_free: dict[str, list[str]]
     food_words: frozenset[str]
@@ -89,6 +91,8 @@ def _iterate_definitions(table: _PhraseTable) -> Iterator[tuple[list[str], Defin
     yield table.negations["infixes"], Definition(Role.INFIX)
     yield table.negations["subject_prefixes"], Definition(Role.SUBJECT_PREFIX)
     yield table.negations["subject_suffixes"], Definition(Role.SUBJECT_SUFFIX)
+    for pattern, synonym in table.synonyms.items():
+        yield [pattern], Definition(Role.KEYWORD, synonym=synonym)
     for patterns in table.claims:
         yield patterns, Definition(Role.CLAIM, claim=_build_claim(patterns))
     for rule in table.filter_phrases:

@@ -51,5 +51,5 @@ def split_segments(query: str) -> list[Segment]:
 
 
 def _build_segment(tokens: list[re.Match[str]], definition: Definition) -> Segment:
-    text = " ".join(normalize_token(token[1]) for token in tokens)
+    text = definition.synonym or " ".join(normalize_token(token[1]) for token in tokens)
     return Segment(tokens[0].start(), tokens[-1].end(), text, definition)

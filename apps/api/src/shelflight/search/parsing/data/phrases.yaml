@@ -22,6 +22,7 @@ filter_phrases:
     patterns: [high|hi protein, high|rich in protein, protein rich]
   - {filters: {tags: [electrolyte]}, patterns: [electrolyte]}
   - {filters: {sodium_max: 120}, patterns: [low|lo sodium|salt, low in sodium|salt]}
+  - {filters: {omit: [salt]}, patterns: [no|without added salt, no salt added]}
   - {filters: {sugar_max: 5}, patterns: [low|lo sugar, low in sugar]}
   - filters: {sugar_max: 5, sodium_max: 120}
     patterns: [low sugar and|or sodium|salt, low sodium|salt and|or sugar]
@@ -98,11 +99,23 @@ compound_words:
   - sugar alcohol
   - titanium dioxide
 
+# Everyday names, and the words that labels use instead.
+synonyms:
+  breakfast cereal: cereal
+  salad dressing: dressing
+  tuna fish: tuna
+  soda pop: soda
+  soft drink: soda
+  spaghetti noodle: spaghetti
+  pb: peanut butter
+  oj: orange juice
+  evoo: extra virgin olive oil
+
 # Wording that stays a keyword although it resembles a filter. A product matches if it has any
-# phrase of the same line.
+# phrase of the same line. In a query, a phrase that is also under filter_phrases is a filter.
 claims:
   - [no|without|zero added sugar, no|zero sugar added, unsweetened]
-  - [no|without added salt, no salt added, unsalted]
+  - [unsalted, no added salt, no salt added]
   - [fat free, no|non|zero fat, nonfat, skim]
   - [caffeine free, no|without|zero caffeine, decaf, decaffeinated]
   - [cholesterol free, no|zero cholesterol]
