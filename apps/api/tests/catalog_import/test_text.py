@@ -81,7 +81,7 @@ def test_brand_that_the_name_needs_is_kept(name):
 
 
 def test_encoding_artifacts_are_removed():
-    assert format_name('""BOLD""&#8482;  MAC &#38; CHEESE', "") == '"Bold" Mac & Cheese'
+    assert format_name('""BOLD""&#8482;_x000D_ MAC &#38; CHEESE', "") == '"Bold" Mac & Cheese'
 
 
 @given(st.text("ABoz12 ,.-&()'", max_size=20), st.text("AB &", max_size=4))

@@ -2,20 +2,21 @@ import itertools
 import subprocess
 import sys
 
-from shelflight.catalog_import.worker_pool import map_in_workers
+from shelflight.catalog_import.worker_pool import create_worker_pool, map_in_pool
 
 ENDLESS_PROGRAM = """
 import itertools, time
-from shelflight.catalog_import.worker_pool import map_in_workers
-for _ in map_in_workers(time.sleep, itertools.repeat(0.1)):
+from shelflight.catalog_import.worker_pool import create_worker_pool, map_in_pool
+for _ in map_in_pool(create_worker_pool(), time.sleep, itertools.repeat(0.1)):
     print("running", flush=True)
 """
 
 
 def test_endless_input_is_mapped_on_demand_and_in_order():
-    results = map_in_workers(str, itertools.count())
+    with create_worker_pool() as pool:
+        results = map_in_pool(pool, str, itertools.count())
 
-    assert "".join(itertools.islice(results, 10)) == "0123456789"
+        assert "".join(itertools.islice(results, 10)) == "0123456789"
 
 
 def test_workers_exit_when_their_parent_is_killed():

@@ -1,6 +1,7 @@
 """Loads one source's file into the catalog, inside the caller's transaction."""
 
 from collections.abc import Iterable, Iterator
+from functools import partial
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -11,7 +12,7 @@ from shelflight.catalog_import.errors import CatalogImportError
 from shelflight.catalog_import.product_rows import ProductBatch, derive_stored_records
 from shelflight.catalog_import.product_writer import write_products
 from shelflight.catalog_import.records import ProductRecord, has_oversized_text
-from shelflight.catalog_import.worker_pool import map_in_workers
+from shelflight.catalog_import.worker_pool import BatchMapper, create_worker_pool, map_in_pool
 from shelflight.nutrition.enums import DataSource
 
 DERIVATION_BATCH_SIZE = 2000
@@ -29,8 +30,16 @@ def load_records(
     context: ImportContext, source: DataSource, records: Iterable[ProductRecord]
 ) -> None:
     """Store `records`, and derive each of their products again from the records of all sources."""
+    _prepare_transaction(context.session)
+    product_count = _store_records(context, source, records)
+    _derive_products(context, product_count)
+
+
+def _store_records(
+    context: ImportContext, source: DataSource, records: Iterable[ProductRecord]
+) -> int:
+    """Store the latest record of each barcode, and return the number of barcodes."""
     session = context.session
-    _prepare_transaction(session)
     record_count = record_store.stage_records(session, _skip_oversized_records(context, records))
     if record_count == 0:
         reasons = [f"{reason}: {count:,}" for reason, count in context.summary.skipped_rows.items()]
@@ -41,7 +50,18 @@ def load_records(
         product_count = record_store.count_staged_barcodes(session)
         record_store.store_latest_records(session, source)
     context.count_skipped_rows("older version of a barcode", record_count - product_count)
-    write_products(context, _derive_products(context, product_count))
+    return product_count
+
+
+def _derive_products(context: ImportContext, product_count: int) -> None:
+    with create_worker_pool() as pool:
+        # Starting workers takes longer than processing one batch.
+        map_batches: BatchMapper = (
+            partial(map_in_pool, pool) if product_count > DERIVATION_BATCH_SIZE else map
+        )
+        record_groups = record_store.iterate_record_groups(context.session, DERIVATION_BATCH_SIZE)
+        batches = map_batches(derive_stored_records, record_groups)
+        write_products(context, _track_batches(context, batches, product_count))
 
 
 def _prepare_transaction(session: Session) -> None:
@@ -61,14 +81,9 @@ def _skip_oversized_records(
             yield record
 
 
-def _derive_products(context: ImportContext, product_count: int) -> Iterator[ProductBatch]:
-    record_groups = record_store.iterate_record_groups(context.session, DERIVATION_BATCH_SIZE)
-    # Starting workers takes longer than deriving one batch.
-    batches = (
-        map_in_workers(derive_stored_records, record_groups)
-        if product_count > DERIVATION_BATCH_SIZE
-        else map(derive_stored_records, record_groups)
-    )
+def _track_batches(
+    context: ImportContext, batches: Iterable[ProductBatch], product_count: int
+) -> Iterator[ProductBatch]:
     task_id = context.progress.add_task("Applying the nutrition rules", total=product_count)
     for batch in batches:
         yield batch

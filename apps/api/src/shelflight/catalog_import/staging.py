@@ -2,12 +2,13 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import islice
-from typing import Any, TypeVar, cast
+from typing import Any, TypeVar
 
-from psycopg import Connection, sql
 from sqlalchemy import Column, MetaData, Table, text
 from sqlalchemy.orm import Session
 from sqlalchemy.schema import CreateTable, DropTable
+
+from shelflight.core.bulk_copy import copy_rows
 
 COPY_BATCH_SIZE = 5000
 
@@ -31,13 +32,9 @@ def stage_rows(session: Session, table: Table, rows: Iterable[Sequence[object]])
     """
     session.execute(DropTable(table, if_exists=True))
     session.execute(CreateTable(table))
-    connection = cast(Connection[Any], session.connection().connection.driver_connection)
-    statement = sql.SQL("COPY {} FROM STDIN").format(sql.Identifier(table.name))
     row_count = 0
     for batch in split_into_batches(rows, COPY_BATCH_SIZE):
-        with connection.cursor() as cursor, cursor.copy(statement) as copy:
-            for row in batch:
-                copy.write_row(row)
+        copy_rows(session, table, batch)
         row_count += len(batch)
     analyze_table(session, table.name)
     return row_count

@@ -29,8 +29,8 @@ def read_open_food_facts_records(
 ) -> Iterator[ProductRecord]:
     """Yield the foods in the dump at `path` that are sold in `country`, an English name."""
     country_tag = "en:" + "-".join(country.lower().removeprefix("en:").split())
-    for product in _parse_products(context, path):
-        if country_tag not in product.countries_tags:
+    for product in _parse_lines(context, path, country_tag):
+        if product is None:
             context.count_skipped_rows(f"not sold in {country}")
         elif product.product_type != "food":
             context.count_skipped_rows("not a food")
@@ -40,18 +40,30 @@ def read_open_food_facts_records(
             context.count_skipped_rows("no valid barcode")
 
 
-def _parse_products(context: ImportContext, path: Path) -> Iterator[DumpProduct]:
+def _parse_lines(
+    context: ImportContext, path: Path, country_tag: str
+) -> Iterator[DumpProduct | None]:
     tracker = MalformedRowTracker(context, path.name)
     line_number = 0
     for line_number, line in enumerate(read_dump_lines(path, context.progress), start=1):
         if line.isspace():
             continue
         try:
-            yield DumpProduct.model_validate_json(line)
+            yield _parse_line(line, country_tag)
         except ValidationError as error:
             cause = error.errors()[0]["msg"]
             tracker.add_row(line_number, cause, is_terminated=line.endswith(b"\n"))
     tracker.check_share(line_number)
+
+
+def _parse_line(line: bytes, country_tag: str) -> DumpProduct | None:
+    """Return the product on `line`, or None when it lacks `country_tag`."""
+    # Most records are of other countries, and a substring search is much faster than parsing.
+    is_whole_record = line.endswith(b"}\n") and b'"countries_tags"' in line
+    if is_whole_record and country_tag.encode() not in line:
+        return None
+    product = DumpProduct.model_validate_json(line)
+    return product if country_tag in product.countries_tags else None
 
 
 def _build_record(product: DumpProduct, barcode: str) -> ProductRecord:
