@@ -40,8 +40,7 @@ def classify_product(label: ProductLabel) -> Category | None:
     for match in _iterate_matches(nouns, sources, evidence):
         if match.scale_factor == 1:
             return match.category
-        # In "carrots with ranch dip", the second food explains the excess energy.
-        if match.scale_factor * MAX_ENERGY_RATIO >= 1 or _count_groups(nouns) <= 1:
+        if match.scale_factor * MAX_ENERGY_RATIO >= 1 or _is_unambiguous(nouns, sources):
             scaled_categories.append(match.category)
     return scaled_categories[0] if scaled_categories else sources.fallback_category
 
@@ -67,8 +66,10 @@ def _remove_repeated_flavor(words: list[str]) -> list[str]:
     return words
 
 
-def _count_groups(nouns: NameNouns) -> int:
-    return len({noun.senses[0].group for noun in nouns.main + nouns.subordinate})
+def _is_unambiguous(nouns: NameNouns, sources: SourceHints) -> bool:
+    """Return whether excess energy must be an error, unlike in "carrots with ranch dip"."""
+    group_count = len({noun.senses[0].group for noun in nouns.main + nouns.subordinate})
+    return group_count <= 1 and bool(sources.groups or _exclude_flavors(nouns.main))
 
 
 def _iterate_matches(
@@ -77,15 +78,17 @@ def _iterate_matches(
     """Yield the match of each candidate head noun, most credible first."""
     groups = sources.groups or _ALL_GROUPS
     yield from _match_nouns(_exclude_flavors(nouns.main), groups, evidence)
-    # Sources misfile products, so a head noun of another group counts if the nutrients fit it.
     head_nouns = nouns.main[:1]
-    yield from _match_exactly(_exclude_flavors(head_nouns), evidence)
+    if not sources.is_trusted:
+        # Sources misfile products, so a head noun of another group counts if the nutrients fit.
+        yield from _match_exactly(_exclude_flavors(head_nouns), evidence)
     # Only one flavor counts: "whole milk mozzarella" with a wrong serving size is not milk.
     flavors = (noun for noun in nouns.main or nouns.subordinate[:1] if noun.is_flavor)
     yield from islice(_match_nouns(flavors, groups, evidence), 1)
     yield from _match_nouns(_exclude_flavors(nouns.subordinate), groups, evidence)
     yield from _match_nouns(sources.nouns, _ALL_GROUPS, evidence)
-    yield from _match_exactly(head_nouns or nouns.subordinate[:1], evidence)
+    if sources.fallback_category is None:
+        yield from _match_exactly(head_nouns or nouns.subordinate[:1], evidence)
 
 
 def _exclude_flavors(nouns: list[Noun]) -> list[Noun]:
@@ -120,7 +123,7 @@ def _select_rules(
 
 
 def _match_rules(rules: Iterable[CategoryRule], values: NutrientValues) -> _Match | None:
-    """Return the first of `rules` that `values` fit, or else the first that they fit when scaled."""
+    """Return the first of `rules` that `values` fit, or else the first that fits when scaled."""
     scaled_match = None
     for rule in rules:
         scale_factor = 1 if rule.is_final else find_scale_factor(rule.category, values)

@@ -35,6 +35,7 @@ class NounSense(NamedTuple):
     # The group that the noun usually denotes, although its rules can select others.
     group: CategoryGroup
     rules: list[CategoryRule]
+    is_never_subordinate: bool
 
 
 class Noun(NamedTuple):
@@ -58,7 +59,8 @@ def index_nouns() -> dict[str, Noun]:
         nouns = family.nouns.union(*(rule.nouns for rule in family.rules))
         all_nouns |= nouns
         for term in nouns.union(family.flavors, *(rule.flavors for rule in family.rules)):
-            senses_by_term[term].append(NounSense(_find_usual_group(term, rules), rules))
+            sense = NounSense(_find_usual_group(term, rules), rules, family.never_subordinate)
+            senses_by_term[term].append(sense)
     return {term: Noun(term not in all_nouns, senses) for term, senses in senses_by_term.items()}
 
 
@@ -86,16 +88,17 @@ def _collect_last_words() -> frozenset[str]:
 
 
 def find_nouns(words: list[str]) -> NameNouns:
-    """Return the nouns of each phrase of `words` in turn, and within a phrase from last to first."""
+    """Return the nouns of each phrase of `words` in turn, from a phrase's last to its first."""
     nouns = NameNouns([], [])
-    section = nouns.main
+    follows_preposition = False
     phrase_start = 0
     for index, word in enumerate([*words, SEPARATOR]):
         if word in _PHRASE_BOUNDARIES:
-            section += _find_phrase_nouns(words[phrase_start:index])
+            for noun in _find_phrase_nouns(words[phrase_start:index]):
+                is_subordinate = follows_preposition and not noun.senses[0].is_never_subordinate
+                (nouns.subordinate if is_subordinate else nouns.main).append(noun)
             phrase_start = index + 1
-            if word != SEPARATOR:
-                section = nouns.subordinate
+            follows_preposition |= word != SEPARATOR
     return nouns
 
 

@@ -27,10 +27,11 @@ def find_scale_factor(category: Category, values: NutrientValues) -> float | Non
     ):
         if amount_range is None or amount is None:
             continue
+        minimum, maximum = amount_range
         if amount > 0:
-            lowest_factor = max(lowest_factor, amount_range.minimum / amount)
-            highest_factor = min(highest_factor, amount_range.maximum / amount)
-        elif amount_range.minimum > 0:
+            lowest_factor = max(lowest_factor, minimum / amount)
+            highest_factor = min(highest_factor, maximum / amount)
+        elif minimum > 0:
             lowest_factor = math.inf
     if lowest_factor > highest_factor:
         return None

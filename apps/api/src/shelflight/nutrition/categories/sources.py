@@ -23,6 +23,7 @@ class SourceHints(NamedTuple):
     groups: frozenset[CategoryGroup] = frozenset()
     nouns: tuple[Noun, ...] = ()
     keywords: frozenset[str] = frozenset()
+    is_trusted: bool = False
     # The words of the most specific source name. Broader ones mislead: "juices-and-nectars".
     name_terms: frozenset[str] = frozenset()
     # The category that a source category names exactly.
@@ -40,6 +41,7 @@ def interpret_sources(source_names: tuple[str, ...]) -> SourceHints:
             hints.groups | source_hints.groups,
             hints.nouns + source_hints.nouns,
             hints.keywords | source_hints.keywords,
+            hints.is_trusted or source_hints.is_trusted,
             hints.name_terms or source_hints.name_terms,
             hints.named_category or source_hints.named_category,
             hints.fallback_category or source_hints.fallback_category,
@@ -65,7 +67,7 @@ def _index_entries() -> dict[tuple[str, ...], SourceEntry]:
 def _interpret_source(source_name: str) -> SourceHints:
     if entry := _index_entries().get(_build_source_key(source_name)):
         nouns = tuple(index_nouns()[term] for term in entry.noun)
-        return SourceHints(entry.groups, nouns, entry.keywords)
+        return SourceHints(entry.groups, nouns, entry.keywords, entry.trusted)
     if source_name.startswith(_ENGLISH_TAG_PREFIX):
         return _interpret_words(split_words(source_name.removeprefix(_ENGLISH_TAG_PREFIX)))
     if category := get_category(source_name):
@@ -76,12 +78,16 @@ def _interpret_source(source_name: str) -> SourceHints:
         return SourceHints()
     hints = _interpret_words(words)
     group = next(iter(hints.groups), CategoryGroup.OTHER)
-    return hints._replace(fallback_category=Category(source_name, group))
+    return hints._replace(groups=frozenset({group}), fallback_category=Category(source_name, group))
 
 
 def _interpret_words(words: list[str]) -> SourceHints:
     head_noun = min(find_nouns(words).main, key=lambda noun: noun.is_flavor, default=None)
     if head_noun is None:
         return SourceHints()
-    groups = frozenset({head_noun.senses[0].group})
-    return SourceHints(groups, (head_noun,), name_terms=frozenset(collect_terms(words)))
+    return SourceHints(
+        groups=frozenset({head_noun.senses[0].group}),
+        nouns=(head_noun,),
+        is_trusted=not head_noun.is_flavor,
+        name_terms=frozenset(collect_terms(words)),
+    )

@@ -97,6 +97,7 @@ class Family:
     nouns: Terms = frozenset()
     flavors: Terms = frozenset()
     unless: Terms = frozenset()
+    never_subordinate: bool = False
 
 
 @dataclass(frozen=True, slots=True)
@@ -105,6 +106,7 @@ class SourceEntry:
     groups: frozenset[CategoryGroup] = frozenset()
     noun: Terms = frozenset()
     keywords: Terms = frozenset()
+    trusted: bool = False
 
 
 def _flatten_groups(groups: dict[str, dict[str, dict[str, Any]]]) -> dict[str, dict[str, Any]]:

@@ -12,9 +12,9 @@ _FIBER_KCAL_PER_G = 2
 _ALCOHOL_PATTERN = re.compile(
     r"""
     (?<!non.)(?<!root.)(?<!ginger.)\b
-    (alcohol(ic)? | ethanol | beer | ale | lager | stout | hard.(cider|seltzer) | wine | sherry | sake
-     | vermouth | prosecco | champagne | liqueur | spirit | vodka | gin | rum | whiske?y | bourbon
-     | brandy | tequila)s?\b
+    (alcohol(ic)? | ethanol | beer | ale | lager | stout | hard.(cider|seltzer) | wine | sherry
+     | sake | vermouth | prosecco | champagne | liqueur | spirit | vodka | gin | rum | whiske?y
+     | bourbon | brandy | tequila)s?\b
     """,
     re.IGNORECASE | re.VERBOSE,
 )

@@ -30,9 +30,9 @@ _NUTRIENT_NAME_PATTERN = re.compile(
     r"""
     \b(?:
         (?:trans|from|\w*unsaturated)\W*fat | fat\W*cal\w* | added\W*sugar | sugar\W*alcohol
-        | (?P<sat_fat_g>sat(?:urated)?\W*fat) | (?P<fat_g>fat) | (?P<cholesterol_mg>cholest(?:erol)?)
-        | (?P<sodium_mg>sodium) | (?P<carbohydrate_g>carb(?:ohydrate)?) | (?P<fiber_g>fiber|fibre)
-        | (?P<sugar_g>sugar) | (?P<protein_g>protein)
+        | (?P<sat_fat_g>sat(?:urated)?\W*fat) | (?P<fat_g>fat) | (?P<sodium_mg>sodium)
+        | (?P<cholesterol_mg>cholest(?:erol)?) | (?P<carbohydrate_g>carb(?:ohydrate)?)
+        | (?P<fiber_g>fiber|fibre) | (?P<sugar_g>sugar) | (?P<protein_g>protein)
     )s?\b
     """,
     re.IGNORECASE | re.VERBOSE,

@@ -93,13 +93,10 @@ def check_zeros(nutrients: ValidatedNutrients, label: ProductLabel) -> Validated
     leading_count = max(evidence.leading_count for evidence in evidence_by_field.values())
     endings = _collect_ingredient_endings(label.ingredients, leading_count)
     for field_name, evidence in evidence_by_field.items():
-        if any(
-            terms & evidence.rich_ingredients and not terms & evidence.look_alikes
-            for terms in endings[: evidence.leading_count]
-        ):
-            nutrients = nutrients.reject_fields(
-                [field_name], RejectionReason.CONTRADICTED_BY_INGREDIENTS
-            )
+        for terms in endings[: evidence.leading_count]:
+            if terms & evidence.rich_ingredients and not terms & evidence.look_alikes:
+                reason = RejectionReason.CONTRADICTED_BY_INGREDIENTS
+                nutrients = nutrients.reject_fields([field_name], reason)
     return nutrients
 
 

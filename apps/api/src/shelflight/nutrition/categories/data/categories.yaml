@@ -41,7 +41,7 @@ categories:
     Greek yogurt: { energy: [40, 220], sugar_floor: 1 }
     Plant-based yogurt: { energy: [30, 240] }
     Yogurt drinks and buttermilk: { energy: [20, 130] }
-    Sour cream: { energy: [55, 450], carbs: [0, 22], energy_floor: 100 }
+    Sour cream and mascarpone: { energy: [55, 480], carbs: [0, 22], protein: [0, 12], energy_floor: 100 }
     Cream and half and half: { energy: [45, 620], carbs: [0, 18], protein: [0, 8], energy_floor: 90 }
     Whipped topping: { energy: [80, 450] }
   Cheese:
@@ -50,7 +50,7 @@ categories:
     Mozzarella and fresh cheese: { energy: [120, 450], protein: [10, 40], carbs: [0, 15], sodium_floor: 15 }
     American cheese: { energy: [115, 450], carbs: [0, 28], sodium_floor: 200 }
     Cream cheese and spreads: { energy: [70, 520], carbs: [0, 30], energy_floor: 140, sodium_floor: 125 }
-    Cottage cheese and ricotta: { energy: [55, 240], protein: [4, 20], carbs: [0, 18], sodium_floor: 20 }
+    Cottage cheese and ricotta: { energy: [55, 240], protein: [4, 20], carbs: [0, 18], sodium_floor: 15 }
     Feta, goat and blue cheese: { energy: [110, 480], protein: [7, 35], carbs: [0, 28], sodium_floor: 100 }
     Brie and soft cheese: { energy: [170, 480], protein: [7, 30], carbs: [0, 22], sodium_floor: 125 }
     Plant-based cheese: { energy: [140, 560], protein: [0, 22], fat: [5, 50], carbs: [0, 45], sodium_floor: 100 }
@@ -63,13 +63,13 @@ categories:
     Oatmeal and hot cereal: { energy: [290, 580], carbs: [25, 95] }
     Prepared oatmeal: { energy: [45, 260], carbs: [7, 45] }
   Bars:
-    Granola bars: { energy: [220, 600], protein: [0, 20], sugar_floor: 2 }
-    Protein bars: { energy: [220, 620], protein: [8, 60] }
-    Fruit and nut bars: { energy: [170, 660], sugar_floor: 2 }
+    Granola bars: { energy: [245, 600], protein: [0, 20], sugar_floor: 3 }
+    Protein bars: { energy: [190, 620], protein: [8, 50] }
+    Fruit and nut bars: { energy: [170, 660], protein: [0, 24], sugar_floor: 2 }
   Bread:
-    Sandwich bread: { energy: [100, 400], carbs: [20, 70], sodium_floor: 100 }
+    Sandwich bread: { energy: [100, 400], carbs: [20, 70], sodium_floor: 110 }
     Crusty and garlic bread: { energy: [170, 430], carbs: [25, 70], sodium_floor: 100 }
-    Buns and rolls: { energy: [110, 420], carbs: [25, 75], sodium_floor: 100 }
+    Buns and rolls: { energy: [110, 420], carbs: [25, 75], protein: [0, 28], sodium_floor: 110 }
     Bagels and English muffins: { energy: [140, 380], carbs: [28, 75], sodium_floor: 100 }
     Tortillas and taco shells: { energy: [80, 560], carbs: [18, 92] }
     Flatbreads: { energy: [130, 380], carbs: [28, 75], sodium_floor: 40 }
@@ -87,13 +87,13 @@ categories:
   Cookies:
     Cookies: { energy: [270, 640], sugar_floor: 5.1 }
   Crackers:
-    Crackers: { energy: [280, 640] }
+    Crackers: { energy: [280, 640], protein: [2, 45] }
     Crispbread and rice cakes: { energy: [230, 560] }
   Snacks:
     Potato chips: { energy: [330, 640], carbs: [35, 90], sodium_floor: 50 }
     Tortilla chips: { energy: [350, 620], carbs: [35, 90], sodium_floor: 10 }
     Vegetable and grain chips: { energy: [300, 660] }
-    Puffed snacks: { energy: [330, 680], sodium_floor: 10 }
+    Puffed snacks: { energy: [330, 680], carbs: [15, 100], sodium_floor: 10 }
     Pretzels: { energy: [300, 560], carbs: [45, 95], sodium_floor: 150 }
     Popcorn: { energy: [280, 680], carbs: [28, 100] }
     Popcorn kernels: { energy: [260, 430], fat: [0, 6], sugar: [0, 4], sodium: [0, 30] }
@@ -110,10 +110,10 @@ categories:
     Mixed and other nuts: { energy: [420, 800], fat: [22, 85] }
     Sunflower and pumpkin seeds: { energy: [380, 720], fat: [15, 65] }
     Chia, flax and hemp seeds: { energy: [330, 700], fat: [15, 65] }
-    Trail mix: { energy: [320, 700], fat: [5, 62] }
+    Trail mix: { energy: [320, 700], fat: [5, 62], sugar: [1, 75] }
   Candy:
     Gummy and chewy candy: { energy: [100, 480], carbs: [40, 105], sugar_floor: 15 }
-    Caramels, toffee and fudge: { energy: [260, 640], sugar_floor: 10 }
+    Caramels, toffee and fudge: { energy: [280, 640], sugar_floor: 10 }
     Marshmallows: { energy: [200, 480], carbs: [55, 105], sugar_floor: 15 }
     Hard and novelty candy: { energy: [100, 600], carbs: [30, 105], sugar_floor: 15 }
     Fruit snacks: { energy: [180, 430], carbs: [50, 100], sugar_floor: 23 }
@@ -128,7 +128,8 @@ categories:
     Ice cream bars and sandwiches: { energy: [60, 450], carbs: [5, 62], sugar_floor: 3 }
     Sorbet and ice pops: { energy: [10, 260], sugar_floor: 3 }
   Desserts:
-    Pudding and gelatin cups: { energy: [3, 400], carbs: [0, 62], protein: [0, 15], sodium: [0, 480], sugar_floor: 3 }
+    Pudding: { energy: [45, 400], carbs: [5, 62], protein: [0, 15], sodium: [0, 480], sugar_floor: 3 }
+    Gelatin cups: { energy: [3, 150], fat: [0, 6] }
     Pudding and gelatin mixes: { energy: [150, 520] }
     Dessert sauces and syrups: { energy: [0, 660], sugar_floor: 10 }
   Fruit:
@@ -142,12 +143,10 @@ categories:
     Green beans and asparagus: { energy: [8, 100] }
     Peas: { energy: [28, 170], sugar_floor: 0.5 }
     Carrots and beets: { energy: [15, 110], sugar_floor: 1 }
-    Broccoli and cauliflower: { energy: [12, 120] }
+    Broccoli and cooking greens: { energy: [10, 130] }
     Mushrooms: { energy: [7, 90] }
-    Spinach and cooking greens: { energy: [10, 130] }
     Artichokes and hearts of palm: { energy: [12, 380] }
-    Squash and sweet potatoes: { energy: [10, 170] }
-    Potatoes: { energy: [30, 125], fat: [0, 1.5], carbs: [6, 30] }
+    Potatoes and squash: { energy: [10, 170], fat: [0, 1.5] }
     Mixed vegetables: { energy: [10, 150] }
     Other vegetables: { energy: [0, 250] }
     Tomatoes: { energy: [10, 75] }
@@ -179,7 +178,7 @@ categories:
     Creamy soup and chowder: { energy: [25, 200], sodium_floor: 60 }
     Soup mixes: { energy: [180, 540] }
     Instant noodles: { energy: [280, 540], sodium: [400, 6000] }
-    Chili and stew: { energy: [40, 230], protein: [2, 18], sodium_floor: 40 }
+    Chili and stew: { energy: [30, 230], protein: [2, 18], sodium_floor: 40 }
   Meals:
     Pasta meals: { energy: [55, 270], sodium_floor: 60 }
     Rice and noodle meals: { energy: [50, 270], sodium_floor: 50 }
@@ -233,14 +232,13 @@ categories:
     Tomato sauce and paste: { energy: [15, 160], fat: [0, 4], sugar_floor: 1 }
     Alfredo and cheese sauce: { energy: [45, 420], sodium_floor: 125 }
     Pesto: { energy: [110, 720], fat: [8, 75], sodium_floor: 100 }
-    Barbecue sauce: { energy: [10, 330], sodium_floor: 50 }
+    Barbecue sauce: { energy: [10, 330], sugar_floor: 1, sodium_floor: 50 }
     Hot sauce: { energy: [0, 360], sodium_floor: 20 }
     Soy and fish sauce: { energy: [0, 320], sodium_floor: 1000 }
     Teriyaki and stir-fry sauce: { energy: [20, 600], protein: [0, 16], sodium_floor: 60 }
-    Curry and simmer sauce: { energy: [25, 300], sodium_floor: 60 }
+    Curry and cooking sauce: { energy: [25, 300], sodium_floor: 60 }
     Enchilada and taco sauce: { energy: [0, 200], sodium_floor: 100 }
     Marinades and steak sauce: { energy: [0, 450], protein: [0, 14], sodium_floor: 20 }
-    Other sauces: { energy: [0, 700], sodium_floor: 10 }
     Cooking pastes: { energy: [0, 650] }
     Gravy: { energy: [15, 180], sodium_floor: 100 }
     Gravy and sauce mixes: { energy: [180, 600], sodium_floor: 300 }
@@ -266,13 +264,13 @@ categories:
     Relish and chutney: { energy: [0, 340] }
     Tapenade and bruschetta: { energy: [20, 600], carbs: [0, 40], sodium_floor: 60 }
   Spreads:
-    Nut and seed butters: { energy: [430, 780], fat: [25, 78] }
+    Nut and seed butters: { energy: [370, 780], fat: [17, 78], protein: [3, 50] }
     Chocolate and cookie spreads: { energy: [330, 680], fat: [12, 58], sugar_floor: 5.1 }
     Jam and fruit spreads: { energy: [20, 400], fat: [0, 12], protein: [0, 6], sugar_floor: 8 }
   Oils and fats:
     Cooking oils and fats: { energy: [450, 950], fat: [48, 110] }
     Butter: { energy: [430, 860], fat: [42, 95], protein: [0, 8] }
-    Margarine and spreads: { energy: [140, 800], fat: [15, 90], protein: [0, 4], carbs: [0, 15] }
+    Margarine and spreads: { energy: [140, 800], fat: [15, 94], protein: [0, 4], carbs: [0, 15] }
   Sweeteners:
     Sugar: { energy: [300, 450], carbs: [75, 110], sugar_floor: 23 }
     Sugar substitutes: { energy: [0, 450], fat: [0, 2] }
@@ -291,8 +289,10 @@ categories:
     Pie filling and fruit topping: { energy: [25, 400], sugar_floor: 5.1 }
     Frosting: { energy: [230, 600], sugar_floor: 23 }
     Sprinkles and decorations: { energy: [250, 640], carbs: [55, 110], protein: [0, 12], sugar_floor: 23 }
-    Baking chocolate and cocoa: { energy: [170, 720] }
-    Baking additives: { energy: [0, 600] }
+    Baking chocolate and chips: { energy: [280, 720], fat: [14, 62] }
+    Cocoa powder: { energy: [170, 600], sugar: [0, 8], protein: [10, 40] }
+    Leaveners and thickeners: { energy: [0, 450] }
+    Extracts and colorings: { energy: [0, 600] }
   Seasonings:
     Salt: { energy: [0, 120], sodium: [15000, 45000] }
     Seasoning blends: { energy: [0, 650] }
@@ -310,6 +310,7 @@ categories:
 #              family, and its `keywords` do not.
 #   unless     Terms in the name that disable the rule, or every rule of the family.
 #   final      The rule wins even when the label does not fit, as for a mix labeled as prepared.
+#   never_subordinate  The nouns can be the head after a preposition: "chicken with rice soup".
 families:
   # Phrases that contain a head noun but are not one.
   - nouns: sugar free, no sugar, zero sugar, added sugar, less sugar, low sugar, reduced sugar,
@@ -317,7 +318,7 @@ families:
       peaches cream, strawberries cream, sour cream onion, egg free, nut free, milk free, oil free,
       water added, natural juices, rib meat, cage free, whole grain, oil roasted, fresh water,
       cold water, party size, salad bar, no beans, trader joes, no marinade, peanut free, meat free,
-      ice box
+      water product, cracker cuts, nacho slices, panko breaded, bread crumb topping, ice box
     rules: []
 
   # Dry mixes
@@ -329,6 +330,7 @@ families:
         nouns: snack mix, party mix, chex mix, pub mix, bombay mix, sesame sticks, cracker mix,
           munchies
       - category: Seasoning blends
+        unless: soup
         keywords: seasoning mix, spice mix, rub mix, marinade mix, dip mix, dressing mix, chili mix,
           guacamole mix, salsa mix, masala mix, brine mix, taco mix, pickle mix
         final: true
@@ -343,7 +345,8 @@ families:
       - category: Flour and cornmeal
         keywords: flour mix
       - category: Breadcrumbs and coatings
-        keywords: breading, coating mix, batter mix, fry mix, tempura, breader
+        keywords: breading, coating mix, batter mix, fry mix, tempura, breader, crab cake,
+          salmon cake, tuna cake
       - category: Frosting
         keywords: frosting mix, icing mix
       - category: Pancake and bread mixes
@@ -369,7 +372,7 @@ families:
         keywords: cocoa mix, hot chocolate, hot cocoa, cappuccino, latte, coffee mix, chai, mocha,
           chocolate drink, drinking chocolate, milk mix, coffee drink
       - category: Cocktail mixers
-        unless: tea, unsweetened
+        unless: tea, unsweetened, drink mix
         nouns: mixer, grenadine, cocktail mix, cocktail syrup
         flavors: margarita, bloody mary, daiquiri
         keywords: colada mix, mojito mix, sour mix, martini, mule, old fashioned mix, tai mix
@@ -396,12 +399,13 @@ families:
       - category: Cake and muffin mixes
         keywords: cake, cupcake, muffin, dessert, chocolate, cinnamon, lemon, vanilla
   - flavors: mix, medley, blend
+    unless: frozen, drink, powder
     rules:
       - category: Mixed and other nuts
         keywords: nut mix, nut blend, nut medley
       - category: Trail mix
         keywords: trail, nut, almond, cashew, cranberry, raisin, mountain, energy, omega,
-          antioxidant, hiker, student, nutty, peanut, fruit, tropical, berry
+          antioxidant, hiker, student, nutty, peanut, fruit, tropical, berry, salty
       - category: Snack mixes
         keywords: snack
 
@@ -452,7 +456,7 @@ families:
       - category: Fruit drinks and lemonade
         nouns: lemonade, limeade
       - category: Soda
-        keywords: soda, carbonated, sparkling, cola
+        keywords: soda, carbonated, sparkling, cola, diet tonic
       - category: Fruit juice and smoothies
         keywords: smoothie
       - category: Fruit drinks and lemonade
@@ -471,10 +475,10 @@ families:
     rules:
       - category: Lemon and lime juice
         keywords: lemon, lime
-        unless: drink, cocktail, beverage, apple, cucumber, celery, kale, ginger, vegetable, green,
-          cayenne, shot, water, sparkling, lemonade, tea, spinach
+        unless: drink, beverage, apple, cucumber, celery, kale, ginger, vegetable, green, cayenne,
+          shot, water, sparkling, lemonade, tea, spinach
       - category: Beer, wine and spirits
-        keywords: hard
+        keywords: hard apple
       - category: Sports drinks and coconut water
         keywords: coconut water
       - category: Broth and stock
@@ -494,12 +498,14 @@ families:
   - nouns: smoothie, shake, milkshake
     rules:
       - category: Protein shakes
-        keywords: protein, nutrition, nutritional, meal, keto
+        keywords: protein, nutrition, nutritional, meal, keto, energy, snack
       - category: Yogurt drinks and buttermilk
         keywords: yogurt, kefir, dairy drink
       - category: Fruit juice and smoothies
         keywords: smoothie
       - category: Flavored milk and eggnog
+        keywords: milk, milkshake, dairy
+      - category: Protein shakes
       - category: Protein powder
   - unless: mushroom powder
     nouns: protein powder, whey, whey protein, protein isolate, collagen peptides, meal replacement,
@@ -534,6 +540,8 @@ families:
       - category: Ground and instant coffee
         keywords: ground, instant, pod, whole bean, k cup, capsule
       - category: Coffee drinks
+      - category: Drink mixes and concentrates
+        keywords: concentrate
       - category: Ground and instant coffee
         keywords: coffee
       - category: Cocoa and latte mixes
@@ -544,7 +552,7 @@ families:
   - nouns: cocoa powder, cacao powder, baking cocoa
     flavors: cocoa
     rules:
-      - category: Baking chocolate and cocoa
+      - category: Cocoa powder
       - category: Cocoa and latte mixes
         keywords: powder, instant
 
@@ -552,6 +560,7 @@ families:
   - nouns: creamer, coffee whitener
     rules:
       - category: Coffee creamer
+        unless: powder, powdered
       - category: Powdered milk and creamer
   - nouns: eggnog, nog
     rules:
@@ -574,16 +583,21 @@ families:
         keywords: coconut, coconutmilk
       - category: Yogurt drinks and buttermilk
         flavors: buttermilk
+        keywords: cultured, fermented
+      - category: Protein shakes
+        keywords: protein
+        unless: whole milk, fat milk, free milk, skim milk, lowfat milk, filtered milk
       - category: Flavored milk and eggnog
         keywords: chocolate, strawberry, vanilla, banana, flavored, flavoured, coffee, choco, cocoa,
           mocha, caramel, cookie, orange, maple, cinnamon, mint, pumpkin, horchata, berry, mango,
           honey
-      - category: Dairy milk
       - category: Powdered milk and creamer
-        nouns: milk powder
+        nouns: milk powder, dry milk, powdered milk
         keywords: dry, powder, powdered, dried, instant
+      - category: Dairy milk
   - nouns: yogurt, yoghurt, yogourt, yog, fromage frais, yogurt alternative
     flavors: parfait
+    never_subordinate: true
     rules:
       - category: Ice cream
         nouns: frozen yogurt bar
@@ -594,7 +608,7 @@ families:
       - category: Plant-based yogurt
         keywords: &dairy_free non dairy, nondairy, dairy free, vegan, plant, alternative,
           almondmilk, coconutmilk, oatmilk, soymilk, cashewmilk, almond milk, coconut milk,
-          oat milk, cashew milk, soy, soya
+          oat milk, cashew milk, soy, soya, cashew yogurt, oat yogurt, plain almond
       - category: Greek yogurt
         nouns: skyr, quark
         keywords: greek, icelandic, strained
@@ -605,7 +619,7 @@ families:
       - category: Whipped topping
   - flavors: cream
     rules:
-      - category: Sour cream
+      - category: Sour cream and mascarpone
         nouns: creme fraiche, crema, labneh, labne
         flavors: sour cream, soured cream
       - category: Cream and half and half
@@ -619,10 +633,12 @@ families:
       ice cream bar, ice cream sandwich, ice cream cake, ice cream cone, frozen dessert bar,
       dairy dessert bar, gelato bar, kulfi, helado
     flavors: sundae
+    never_subordinate: true
     rules:
       - category: Ice cream cones
         nouns: sugar cone, waffle cone, waffle bowl, cake cone, cake cup
-        keywords: cone, cup
+        keywords: cream cone, cream cup
+        unless: vanilla, chocolate, strawberry, sundae
       - category: Ice cream
         keywords: yogurt
       - category: Sorbet and ice pops
@@ -651,12 +667,14 @@ families:
         keywords: cottage
         final: true
       - category: Cream cheese and spreads
-        flavors: cream cheese, neufchatel, mascarpone, soft cheese
+        flavors: cream cheese, neufchatel, soft cheese
         nouns: cream cheese spread
-      - category: Cream cheese and spreads
-        keywords: cream cheese, soft cheese
+        unless: mascarpone, brie, camembert, semi soft
+      - category: Sour cream and mascarpone
+        flavors: mascarpone
       - category: Cottage cheese and ricotta
         flavors: ricotta, requeson
+        keywords: farmer, twarog
       - category: Cream cheese and spreads
         nouns: cheese spread, cheddar spread, pimento spread, cheese ball, fondue
         keywords: spread, spreadable, pimento, cold pack, pub cheese
@@ -684,12 +702,12 @@ families:
         flavors: parmesan, parmigiano, romano, pecorino, asiago, grana padano, cotija
       - category: Mozzarella and fresh cheese
         flavors: paneer, halloumi
-        keywords: fresco, panela, blanco, farmer, twarog, grilling, freir
+        keywords: fresco, panela, blanco, grilling, freir
       - category: Hard cheese
       - category: Plant-based cheese
-        keywords: style, substitute
+        keywords: style slices, style shreds, style block, mozzarella style, cheddar style
       - category: Cream cheese and spreads
-        keywords: cream, creamy, whipped, ball, log, wedge, soft
+        keywords: cream, creamy, whipped, ball, log, wedge
       - category: Savory dips
         keywords: queso
       - category: Pork rinds and cheese crisps
@@ -698,8 +716,8 @@ families:
         keywords: breaded, battered, fried, mozzarella sticks
 
   # Eggs
-  - nouns: omelet, omelette, frittata, quiche, egg bite, scramble, deviled egg, scotch egg,
-      egg patty
+  - nouns: omelet, omelette, frittata, quiche, egg bite, scramble, egg white bite, deviled egg,
+      scotch egg, egg patty
     rules:
       - category: Egg dishes and breakfast bowls
   - flavors: egg
@@ -712,15 +730,16 @@ families:
   - unless: frozen, ice cream
     nouns: bar, macrobar, flapjack, energy bite, protein bite, protein ball, energy ball,
       granola bite, oat bite, krispies treats, marshmallow square, rice treat
+    never_subordinate: true
     rules:
       - category: Jerky and meat sticks
         keywords: beef, chicken, bison, venison, turkey, pork
       - category: Protein bars
-        keywords: protein, meal, whey
+        keywords: protein, meal, whey, yogurt bar
       - category: Granola bars
         keywords: granola, cereal, oat, oatmeal, grain, breakfast, muesli
       - category: Fruit and nut bars
-        keywords: nut, fruit, almond, cashew, date, seed, pecan, coconut, sesame
+        keywords: nut, fruit, almond, cashew, date, seed, veggie, pecan, coconut, sesame
         unless: confection
       - category: Granola bars
         unless: confection
@@ -735,7 +754,8 @@ families:
     rules:
       - category: Oatmeal and hot cereal
       - category: Prepared oatmeal
-  - nouns: cereal, corn flakes, cornflakes, bran flakes, raisin bran, shredded wheat, cheerios
+  - nouns: cereal, wheat flakes, corn flakes, cornflakes, bran flakes, raisin bran, shredded wheat,
+      cheerios
     rules:
       - category: Baby snacks and cereal
         keywords: baby, infant, toddler
@@ -748,7 +768,7 @@ families:
 
   # Bread
   - nouns: bread, loaf, loaves, bloomer
-    flavors: toast, brioche, challah, pumpernickel
+    flavors: toast, brioche, challah, pumpernickel, rye, wholemeal, granary
     rules:
       - category: Crusty and garlic bread
         nouns: garlic knot, breadstick, bread stick, texas toast, garlic toast
@@ -767,6 +787,8 @@ families:
         flavors: sourdough
         keywords: french, artisan, rustic, pane, tuscan
       - category: Sandwich bread
+      - category: Cookies
+        keywords: mandel
       - category: Crispbread and rice cakes
         keywords: toast, breadstick, flatbread, crisp, bread stick
   - nouns: tortilla, wrap, arepa
@@ -786,8 +808,8 @@ families:
   - nouns: bun, roll, bap, yorkshire pudding, hoagie roll
     rules:
       - category: Sushi
-        nouns: sushi, nigiri, sashimi, maki
-        keywords: california, tuna, salmon, tempura, avocado, eel, shrimp, crab, dragon, rainbow
+        keywords: sushi, california, tuna, salmon, tempura, avocado, eel, shrimp, crab, dragon,
+          rainbow
       - category: Sweet rolls and pastries
         keywords: cinnamon, honey bun, sticky, icing, iced, glazed, cross bun, pecan, orange,
           danish, chocolate, caramel
@@ -827,11 +849,14 @@ families:
         keywords: cereal, wheat biscuit
       - category: Cookies
       - category: Biscuits and croissants
-  - nouns: crouton, salad topping, salad topper, fried onions, crispy onions, bacon bits,
+  - unless: meal
+    nouns: crouton, salad topping, salad topper, fried onions, crispy onions, bacon bits,
       wonton strips, salad toppins, salad fixins
     rules:
       - category: Trail mix
-        keywords: almond, sunflower, pecan, walnut, cranberry, seed, pepita
+        keywords: cranberry, cherry, fruit
+      - category: Mixed and other nuts
+        keywords: almond, sunflower, pecan, walnut, seed, pepita
       - category: Croutons and salad toppings
 
   # Cakes, pastries and cookies
@@ -840,7 +865,8 @@ families:
       - category: Cheesecake
   - unless: protein
     nouns: cake, torte, gateau, panettone, pandoro, stollen, shortcake, fruitcake, tiramisu, bundt,
-      sponge, babka, yule log, cake bar, poundcake
+      sponge, babka, yule log, cake bar, poundcake, sponge pudding, christmas pudding,
+      toffee pudding, bread pudding
     rules:
       - category: Cakes and brownies
         nouns: cupcake, snack cake, whoopie pie, cake pop, petit four, madeleine
@@ -892,7 +918,7 @@ families:
       - category: Cookie dough
   - nouns: cookie, shortbread, macaroon, macaron, biscotti, meringue, gingersnap, ginger snap,
       stroopwafel, wafel, pizzelle, ladyfinger, lady finger, digestives, cookie bar, fig bar,
-      house kit, amaretti
+      house kit, amaretti, custard cream, bourbon cream, ginger nut
     flavors: gingerbread, snickerdoodle
     rules:
       - category: Cookie dough
@@ -912,10 +938,11 @@ families:
         flavors: graham
         keywords: animal
       - category: Ice cream cones
-        keywords: cone
+        keywords: cone, cup
+        unless: cheese, cheddar
       - category: Crispbread and rice cakes
         nouns: crispbread, crisp bread, matzo, matzah, melba toast, rusk, crostini, grissini,
-          bruschette
+          bruschette, flour wafer, oblea
         keywords: puffed cake
       - category: Crackers
   - nouns: pork rind, pork skin, chicharron, chicharrones, cracklin, crackling, pork scratchings
@@ -926,12 +953,13 @@ families:
       peanut butter chip, baking wafer, baking square, unsweetened chocolate
     flavors: chocolate chip, choc chip, chocolate chunk
     rules:
-      - category: Baking chocolate and cocoa
+      - category: Baking chocolate and chips
   - nouns: chip, crisps, veggie straws, veggie sticks, potato sticks, tortilla strips, totopos,
       tortilla rounds, poppadom, papadum, tostones, plantain strips
     rules:
       - category: Pork rinds and cheese crisps
         keywords: cheese, parmesan, cheddar
+        unless: &starches potato, tortilla, corn, onion, flavored, flavour, veggie, rice, puff
       - category: Pretzels
         keywords: pretzel
       - category: Seaweed snacks
@@ -951,23 +979,29 @@ families:
         keywords: cracker, wheat, flatbread, cranberry, raisin, fig, seed, almond, oat
       - category: Cookies
         keywords: cookie, brownie, cinnamon, waffle, butter crisp, chocolate crisp
-      - category: Baking chocolate and cocoa
+      - category: Baking chocolate and chips
         keywords: chocolate
       - category: Potato chips
       - category: Fries and hash browns
+        unless: crisps, potato chips, salty
         keywords: oven chips, frozen, chunky chips, home chips, steak cut, straight cut,
-          triple cooked
+          triple cooked, crinkle cut
   - nouns: pretzel
     rules:
       - category: Coated nuts, fruit and pretzels
         keywords: &coatings chocolate, yogurt, yoghurt, choc, candy coated, jordan, carob, creme,
           fudge
-      - category: Buns and rolls
+      - category: Appetizers
         keywords: soft, frozen
       - category: Pretzels
   - nouns: popcorn, kettle corn, caramel corn, popping corn, pop corn, kettlecorn, cheese corn,
       popped corn, unpopped corn
     rules:
+      - category: Popcorn kernels
+        keywords: kernel, popping corn
+      - category: Popcorn
+        keywords: butter, buttery, salt, salted, sweet, cheese, cheddar, caramel, toffee, chocolate,
+          kettle, microwave, flavored, popped
       - category: Popcorn kernels
       - category: Popcorn
   - nouns: seaweed, nori, seaweed snack, laver
@@ -984,13 +1018,15 @@ families:
       protein pack, party tray, cracker stackers
     rules:
       - category: Snack packs
-  - nouns: cheese puff, cheese curl, cheese ball, corn snack, corn puff, puffcorn, corn stick
+  - nouns: cheese puff, cheese curl, cheese ball, corn snack, corn puff, puffcorn, puff corn,
+      corn stick
     flavors: snack, puff, curl, straws, stix
     rules:
       - category: Baby snacks and cereal
         keywords: baby, toddler
       - category: Pork rinds and cheese crisps
         keywords: cheese, cheddar, parmesan
+        unless: *starches
       - category: Roasted beans and corn
         keywords: chickpea, edamame, fava, broad bean, roasted corn, toasted corn, corn nuts, kernel
       - category: Vegetable and grain chips
@@ -1012,7 +1048,12 @@ families:
     flavors: peanut butter, almond butter, cashew butter
     rules:
       - category: Nut and seed butters
+        unless: powder, powdered
       - category: Coconut and nut flours
+        keywords: powder, powdered, flour
+      - category: Chocolate and cookie spreads
+        keywords: chocolate, cocoa
+      - category: Nut and seed butters
   - flavors: nut, soynut, macadamia, hazelnut, filbert, pignoli
     rules:
       - category: Coated nuts, fruit and pretzels
@@ -1047,7 +1088,7 @@ families:
 
   # Candy and chocolate
   - nouns: chocolate bar, candy bar, truffle bar, peanut butter cup, butter cup, bonbon, bon bon,
-      chocolate egg, easter egg
+      chocolate egg, easter egg, peppermint patty, mint patty
     flavors: chocolate, truffle, praline, bark, cacao, chocolat, choc
     rules:
       - category: Coated nuts, fruit and pretzels
@@ -1078,9 +1119,9 @@ families:
         nouns: lollipop, lolly, sucker, candy cane, jawbreaker, lozenge, lollypop
         keywords: hard, pop, cane, disc, barrel, starlight, rock candy
       - category: Gummy and chewy candy
-        nouns: gummy, jelly bean, licorice, liquorice, taffy, gum drop, gumdrop, candy corn,
-          wine gum, fruit chew, jellybean, spice drop, turkish delight, pastille, jelly baby,
-          bird egg
+        nouns: gummy, gummi, jelly bean, jelly egg, sour belt, licorice, liquorice, taffy, gum drop,
+          gumdrop, candy corn, wine gum, fruit chew, jellybean, spice drop, turkish delight,
+          pastille, jelly baby, bird egg
         keywords: chewy, chew, jelly, worm, bear, slice, belt, twist, straw, juju
       - category: Chocolate candy
         keywords: chocolate, chocolatey, chocolaty, truffle, peanut butter
@@ -1097,19 +1138,19 @@ families:
   - nouns: pudding, flan, mousse, creme brulee, panna cotta, trifle, pudding snack
     flavors: custard, dessert
     rules:
-      - category: Pudding and gelatin cups
+      - category: Gelatin cups
         keywords: gelatin, gel, jelly
       - category: Pudding and gelatin mixes
         nouns: pudding pie filling
         keywords: instant, cook serve
         final: true
-      - category: Pudding and gelatin cups
+      - category: Pudding
       - category: Pudding and gelatin mixes
         keywords: pudding, flan, custard, gelatin, gel
-  - nouns: gelatin, gelatine, jell o, gelatina
+  - nouns: gelatin, gelatine, jell o, gelatina, gelatin snack, gelatin dessert, jell dessert
     flavors: gel
     rules:
-      - category: Pudding and gelatin cups
+      - category: Gelatin cups
       - category: Pudding and gelatin mixes
 
   # Soup
@@ -1124,6 +1165,7 @@ families:
       - category: Bouillon
         unless: rice, noodle, dumpling
   - nouns: soup, gazpacho, minestrone, borscht, sopa
+    never_subordinate: true
     rules:
       - category: Instant noodles
         keywords: ramen, noodle soup, instant noodle, udon, instant lunch
@@ -1135,6 +1177,7 @@ families:
         unless: noodle, rice, vegetable, bean, meatball, pasta
       - category: Creamy soup and chowder
         nouns: chowder, bisque
+        flavors: cream of mushroom, cream of chicken
         keywords: cream, creamy, cheddar, cheese, baked potato
       - category: Meat and noodle soup
         nouns: gumbo, pho, menudo, pozole
@@ -1198,6 +1241,7 @@ families:
         keywords: egg noodle, wide, kluski, homestyle
       - category: Asian noodles
       - category: Other vegetables
+        keywords: plant based, yam, tofu
   - nouns: risotto, pilaf, basmati, fried rice
     flavors: rice, arroz
     rules:
@@ -1225,6 +1269,7 @@ families:
     rules:
       - category: Pizza crusts
   - nouns: pizza
+    never_subordinate: true
     rules:
       - category: Pizza crusts
         keywords: dough, kit
@@ -1232,7 +1277,11 @@ families:
       - category: Pizza
   - nouns: sandwich, sub, hoagie, panini, cheeseburger, slider, calzone, stromboli, hot pocket,
       gyro, cheesesteak
+    never_subordinate: true
     rules:
+      - category: Buns and rolls
+        keywords: bakery bread
+        unless: *fillings
       - category: Breakfast sandwiches
         keywords: breakfast, egg cheese, sausage egg, bacon egg, egg white, biscuit, muffin
       - category: Sandwiches and wraps
@@ -1242,6 +1291,9 @@ families:
       - category: Breakfast sandwiches
         keywords: breakfast, egg
       - category: Burritos and Mexican meals
+  - nouns: sushi, nigiri, sashimi, maki
+    rules:
+      - category: Sushi
   - nouns: dumpling, potsticker, pot sticker, gyoza, egg roll, eggroll, spring roll, wonton, samosa,
       pierogi, pierogy, empanada, bao, shumai, dim sum, lumpia, mandu, rangoon, pelmeni
     rules:
@@ -1253,18 +1305,19 @@ families:
       - category: Appetizers
   - nouns: dinner, entree, casserole, stir fry, skillet, lo mein, chow mein, pad thai, biryani,
       paella, jambalaya, stroganoff, meatloaf, meat loaf, salisbury steak, tikka masala, korma,
-      jalfrezi, vindaloo, helper, chicken parmesan, eggplant parmesan, chicken alfredo,
-      orange chicken, butter chicken, hotpot, sweet sour chicken, moussaka, palak paneer,
-      chana masala
+      jalfrezi, vindaloo, helper, chicken parmesan, eggplant parmesan, rice beans, beans rice,
+      chop suey, chicken alfredo, orange chicken, butter chicken, hotpot, sweet sour chicken,
+      moussaka, palak paneer, chana masala
     flavors: meal, bowl, curry, hash, carbonara, tagine, bourguignon
     rules:
       - category: Fresh and frozen fruit
         keywords: acai, smoothie
       - category: Prepared oatmeal
-        keywords: oat, oatmeal, acai, cinnamon, banana, granola, chia, blueberry
+        keywords: oat, oatmeal, acai, granola, chia, apple cinnamon
         unless: sausage, egg, bacon
       - category: Egg dishes and breakfast bowls
-        keywords: breakfast, scrambled, egg white, pancake, french toast, sausage egg, bacon egg
+        keywords: breakfast, scrambled, egg cheese, egg white, pancake, french toast, sausage egg,
+          bacon egg
       - category: Pasta meals
         keywords: pasta, spaghetti, lasagna, penne, fettuccine, alfredo, ravioli, macaroni,
           rigatoni, ziti, mac
@@ -1313,14 +1366,18 @@ families:
       - category: Chicken, egg and seafood salad
         keywords: chicken salad, tuna, egg salad, seafood, ham salad, crab, shrimp salad, whitefish,
           salmon salad, turkey salad, lobster
+      - category: Salad kits and bowls
+        keywords: chicken, turkey, bacon, ham, cheese, feta
       - category: Salad greens
       - category: Salad kits and bowls
   - nouns: spring mix
     flavors: lettuce, romaine, arugula, iceberg, baby spinach, mixed greens, rocket, watercress,
-      microgreens, baby greens, mesclun, greens, green leaf, red leaf, pea shoots
+      microgreens, baby greens, mesclun, super greens, power greens, field greens, green leaf,
+      red leaf, pea shoots
     rules:
       - category: Salad greens
       - category: Salad kits and bowls
+        keywords: kit, dressing, vinaigrette, salad, cheese, chicken
 
   # Meat, poultry, seafood and their substitutes
   - nouns: tofu, tempeh, seitan, bean curd
@@ -1336,7 +1393,7 @@ families:
         keywords: chikn, chickn, veggie sausage, meatless sausage
       - category: Meat substitutes
         keywords: veggie, vegan, vegetarian, meatless, plant, bean, garden, quinoa, vegetable,
-          meat free, soy
+          meat free, soy, lentil, chickpea, jackfruit, tofu
       - category: Sausages
         keywords: sausage, breakfast
       - category: Breaded seafood and fish cakes
@@ -1345,6 +1402,7 @@ families:
         keywords: potato, hash brown, hashbrown
       - category: Burgers and ground meat
         keywords: turkey, chicken
+        unless: breaded, fritter, crispy
       - category: Breaded chicken and wings
         keywords: chicken
       - category: Burgers and ground meat
@@ -1386,7 +1444,7 @@ families:
         keywords: mozzarella, cheese, provolone, panino
       - category: Salami and cured meats
   - nouns: bologna, pastrami, mortadella, liverwurst, braunschweiger, head cheese, olive loaf,
-      souse, lunch meat, lunchmeat, cold cut, pork roll
+      souse, lunch meat, lunchmeat, cold cut, pork roll, pickle loaf, pimento loaf, ham cheese loaf
     flavors: roast beef, corned beef
     rules:
       - *meat_substitutes
@@ -1418,8 +1476,8 @@ families:
       - category: Shrimp
         flavors: shrimp, prawn, shrimp cocktail, scampi
       - category: Crab, clams and other shellfish
-        flavors: crab, crabmeat, lobster, crawfish, surimi, langostino, crab meat, lobster meat,
-          claw meat
+        flavors: crab, crabmeat, lobster, crawfish, surimi, langostino, seafood stick, crab stick,
+          crab meat, lobster meat, claw meat, tail meat
       - category: Crab, clams and other shellfish
         flavors: scallop, clam, mussel, oyster, squid, calamari, octopus, conch, cuttlefish, cockle
         keywords: seafood mix, seafood medley
@@ -1454,7 +1512,8 @@ families:
       - category: Burgers and ground meat
         keywords: ground, mince
       - category: Deli turkey and chicken
-        keywords: deli, shaved, oven roasted, smoked turkey, ultra thin, honey roasted, honey turkey
+        keywords: deli, shaved, oven roasted, smoked turkey, ultra thin, honey roasted,
+          honey turkey, sliced turkey, turkey slices, chicken slices, breast slices, wafer thin
       - category: Cooked chicken
         keywords: cooked, grilled, roasted, rotisserie, pulled, shredded, canned, chunk, smoked,
           chargrilled
@@ -1519,6 +1578,8 @@ families:
     rules:
       - category: Baby purees and meals
         keywords: baby, toddler, stage
+      - category: Fresh and frozen fruit
+        keywords: frozen, acai
       - category: Applesauce and fruit purees
   - nouns: chutney, cranberry sauce, cranberry relish, mint sauce
     rules:
@@ -1535,7 +1596,7 @@ families:
       - category: Savory dips
         keywords: queso
       - category: Hot sauce
-  - nouns: hummus, hommus, houmous, humus
+  - nouns: hummus, hommus, houmous, humus, homous
     rules:
       - category: Hummus
   - nouns: dip, tzatziki, baba ghanoush, con queso
@@ -1575,7 +1636,7 @@ families:
         keywords: soy sauce, fish sauce, soya sauce
       - category: Enchilada and taco sauce
         keywords: enchilada, taco, verde, ranchero, tomatillo, green chile, red chile, fajita
-      - category: Curry and simmer sauce
+      - category: Curry and cooking sauce
         keywords: curry, masala, korma, simmer, tikka, vindaloo, butter chicken, jalfrezi, balti,
           madras
       - category: Vinegar and cooking wine
@@ -1600,13 +1661,18 @@ families:
         keywords: hot, pepper sauce, habanero, buffalo, wing, chili, chilli, jalapeno, cayenne,
           chipotle, peri, piri, picante, ghost, reaper, chile
       - category: Dessert sauces and syrups
-        nouns: dulce de leche, cajeta
+        nouns: dulce de leche, cajeta, caramel spread
         keywords: chocolate, caramel, fudge, butterscotch, dessert, toffee
       - category: Applesauce and fruit purees
         keywords: apple
       - category: Pasta sauce
         keywords: tomato, basil
-      - category: Other sauces
+      - category: Mayonnaise and sandwich sauce
+        keywords: dipping, creamy, garlic, dill
+      - category: Curry and cooking sauce
+        keywords: cooking, skillet, cooker, mushroom, wine, cream, marsala, mole
+      - category: Marinades and steak sauce
+        keywords: jerk, steak, finishing, basting, mop
   - unless: alimentary
     nouns: paste, gochujang, sofrito, recaito, doenjang, yeast extract
     flavors: miso, harissa, mole
@@ -1618,7 +1684,7 @@ families:
         keywords: guava, quince, fruit, date
       - category: Pie filling and fruit topping
         keywords: almond
-      - category: Baking additives
+      - category: Extracts and colorings
         keywords: vanilla, color
       - category: Cooking pastes
 
@@ -1634,7 +1700,7 @@ families:
     rules:
       - category: Tapenade and bruschetta
   - nouns: gherkin, cornichon, kosher dill, dill chip, dill spear, bread butter chip, pickle chip,
-      baby dill
+      baby dill, hamburger slices, hamburger dill, dill slices
     flavors: pickle, bread butter, dill
     rules:
       - category: Pickled vegetables
@@ -1651,12 +1717,13 @@ families:
       - category: Pickled vegetables
 
   # Spreads, fats and sweeteners
-  - nouns: jam, jelly, preserves, marmalade, conserve, fruit spread, apple butter, pumpkin butter,
-      fruit butter, lemon curd, peach butter, fig butter, cherry butter, pear butter
+  - nouns: jam, jelly, preserves, marmalade, conserve, fruit spread, apple butter, spreadable fruit,
+      pumpkin butter, fruit butter, lemon curd, peach butter, fig butter, cherry butter,
+      pear butter
     rules:
       - category: Jam and fruit spreads
         unless: pot, cup, dessert
-      - category: Pudding and gelatin cups
+      - category: Gelatin cups
         keywords: pot, cup, dessert, flavour jelly
   - nouns: spread
     unless: *meal_terms
@@ -1683,6 +1750,7 @@ families:
         keywords: honey spread, creamed honey
       - category: Tapenade and bruschetta
         keywords: olive, pepper, artichoke, eggplant, tomato, vegetable
+        unless: oil spread
       - category: Savory dips
         keywords: dip, garlic, spinach, salmon, fish, tuna, crab
       - category: Jam and fruit spreads
@@ -1690,12 +1758,12 @@ families:
           fig, grape, orange, apple, plum, mango, berry, date
       - category: Margarine and spreads
       - category: Nut and seed butters
-      - category: Savory dips
   - nouns: cooking spray, oil spray, baking spray, stick spray, spray oil
     flavors: spray
     rules:
       - category: Cooking oils and fats
-  - nouns: ghee, lard, shortening, tallow, duck fat, clarified butter, dripping, goose fat, manteca
+  - nouns: ghee, lard, shortening, tallow, duck fat, clarified butter, pork fat, beef fat, dripping,
+      goose fat, manteca
     rules:
       - category: Cooking oils and fats
   - flavors: oil
@@ -1797,14 +1865,14 @@ families:
   - nouns: baking powder, baking soda, yeast, pectin, xanthan gum, guar gum, cream tartar,
       bicarbonate soda, unflavored gelatin, egg replacer, wheat gluten
     rules:
-      - category: Baking additives
+      - category: Leaveners and thickeners
   - nouns: food color, food coloring, food colouring, vanilla extract, almond extract, flavoring,
       rose water, liquid smoke
     flavors: extract
     rules:
       - category: Sugar substitutes
         keywords: stevia, monk fruit
-      - category: Baking additives
+      - category: Extracts and colorings
   - nouns: seasoning, rub, spice blend, tenderizer, sazon, seasoning blend, seasoned salt,
       garlic salt
     flavors: masala, adobo
@@ -1814,20 +1882,25 @@ families:
     rules:
       - category: Salt
   - nouns: garlic powder, onion powder, chili powder, curry powder, bay leaves, crushed red pepper,
-      pepper flakes, ground ginger, ground mustard, mustard seed, minced garlic, granulated garlic,
-      chopped garlic, crushed garlic, poppy seed
+      pepper flakes, cayenne pepper, white pepper, dill weed, ground ginger, ground mustard,
+      mustard seed, minced garlic, granulated garlic, chopped garlic, crushed garlic, poppy seed
     flavors: spice, herb, black pepper, peppercorn, paprika, cinnamon, cumin, turmeric, oregano,
       basil, parsley, rosemary, thyme, nutmeg, coriander, cilantro, cayenne, cardamom, saffron,
       chives, sage, garlic, ginger, caraway, fennel seed, celery seed, allspice, clove, anise,
       marjoram, tarragon
     rules:
       - category: Herbs and spices
+        unless: crystallized, candied
+      - category: Seasoning blends
+        keywords: spice
+      - category: Dried fruit
+        keywords: crystallized, candied
 
   # Beans, vegetables and fruit
   - nouns: baked beans, pork beans, refried beans
     flavors: bean, cow pea, chickpea, chick pea, garbanzo, lentil, split pea, blackeye pea,
-      eyed pea, eye pea, pigeon pea, dal, frijoles, cannellini, field pea, crowder pea,
-      blackeyed pea, legume, pulses
+      eyed pea, eye pea, pigeon pea, dal, frijoles, dahl, dhal, split green pea, split yellow pea,
+      cannellini, field pea, crowder pea, blackeyed pea, legume, pulses
     rules:
       - category: Green beans and asparagus
         flavors: green bean, wax bean, string bean, haricots verts, italian bean, runner bean
@@ -1845,16 +1918,16 @@ families:
     rules:
       - category: Fries and hash browns
       - category: Puffed snacks
-  - flavors: potato, russet, mash
+  - flavors: potato, russet, mash, salad potato
     rules:
       - category: Fries and hash browns
         keywords: fried, fries, hash, crinkle, shoestring, wedge, shredded, steak cut, straight cut,
           crispy
       - category: Potato and vegetable sides
         keywords: mashed, mash, gratin, scalloped, twice baked, stuffed
-      - category: Squash and sweet potatoes
+      - category: Potatoes and squash
         flavors: sweet potato, yam
-      - category: Potatoes
+      - category: Potatoes and squash
       - category: Potato and vegetable sides
       - category: Instant potatoes
       - category: Potato chips
@@ -1867,7 +1940,8 @@ families:
       - category: Tomatoes
       - category: Dried tomatoes and vegetables
         keywords: roasted, marinated, oil
-  - flavors: pepper, jalapeno, pepperoncini, peperoncini, pimiento, pimento, chile, green chili,
+  - unless: diced tomatoes
+    flavors: pepper, jalapeno, pepperoncini, peperoncini, pimiento, pimento, chile, green chili,
       chipotle, chilli
     rules:
       - category: Herbs and spices
@@ -1896,17 +1970,17 @@ families:
         keywords: cheese, cheddar, gratin, creamed, fritter
         unless: canned
       - category: Salad greens
-        keywords: micro, microgreens, alfalfa, clover, salad
+        keywords: micro, microgreens, alfalfa, clover, salad, sprout blend, sprout mix
       - category: Mixed vegetables
         flavors: succotash
         keywords: mixed, blend, medley, stir fry, mix, peas carrots, with carrots
-      - category: Broccoli and cauliflower
+      - category: Broccoli and cooking greens
         nouns: cauliflower rice, cauliflower cheese
         flavors: broccoli, cauliflower, brussels sprout, brussel sprout, broccolini
       - category: Other vegetables
         flavors: okra, cabbage, celery, cucumber, eggplant, radish, turnip, parsnip, rutabaga,
           bamboo, sprout, water chestnut, baby corn, yuca, cassava, leek, jicama, nopalitos,
-          bok choy, plantain, bean sprout, rhubarb, tomatillo
+          bok choy, pak choi, plantain, bean sprout, rhubarb, tomatillo
       - category: Corn
         flavors: corn, sweetcorn, hominy
       - category: Peas
@@ -1917,14 +1991,16 @@ families:
         flavors: asparagus
       - category: Mushrooms
         flavors: mushroom, portabella, shiitake
-      - category: Spinach and cooking greens
+      - category: Broccoli and cooking greens
         flavors: spinach, kale, collard, chard, turnip greens, mustard greens
-      - category: Squash and sweet potatoes
+      - category: Potatoes and squash
         flavors: squash, pumpkin, zucchini, butternut
       - category: Other vegetables
         flavors: onion, shallot
       - category: Mixed vegetables
         keywords: vegetable, veggie, veg
+      - category: Potato and vegetable sides
+        keywords: squash, butternut, zucchini
       - category: Dried tomatoes and vegetables
         keywords: mushroom
         unless: canned
@@ -1950,7 +2026,7 @@ families:
         keywords: cheese, cheddar, caramel, peanut butter, dip, pretzel
       - category: Dried fruit
         keywords: dried, raisin, date, prune, sultana
-      - category: Pudding and gelatin cups
+      - category: Gelatin cups
         keywords: gel, gelatin, jelly
       - category: Canned fruit
         keywords: canned, syrup, juice, cocktail, cup, in water, tinned
@@ -1958,7 +2034,7 @@ families:
         keywords: frozen
       - category: Fresh and frozen fruit
       - category: Dried fruit
-  - nouns: baby food, toddler food, baby meal
+  - nouns: baby food, toddler food, baby meal, teether, teething wafer
     rules:
       - category: Baby purees and meals
       - category: Baby snacks and cereal
@@ -1968,6 +2044,8 @@ families:
 #   groups    The groups that its products usually belong to. Their nouns are tried first.
 #   noun      The head noun to assume when the name has none. A catch-all or mixed source has none.
 #   keywords  Terms that it implies for every product.
+#   trusted   Its products are often named after other foods ("Cookie Crisp"), so `noun` outranks
+#             a head noun of another group.
 sources:
   - names: Other Snacks | Snacks | Snack Foods - Other |
       Chips/Crisps/Snack Mixes - Natural/Extruded (Shelf Stable)
@@ -2006,6 +2084,7 @@ sources:
     groups: [Frozen desserts]
     noun: ice cream
     keywords: frozen
+    trusted: true
   - names: Other Frozen Desserts | Desserts/Dessert Sauces/Toppings
     groups: [Frozen desserts, Cakes and pastries, Desserts]
   - names: Cookies & Biscuits
@@ -2025,6 +2104,7 @@ sources:
   - names: Breads & Buns | Bread | en:breads
     groups: [Bread]
     noun: bread
+    keywords: bakery bread
   - names: Frozen Bread & Dough | Crusts & Dough | Bread/Bakery Products Variety Packs
     groups: [Bread, Baking, Cakes and pastries, Pizza, Cookies]
     keywords: dough
@@ -2069,6 +2149,7 @@ sources:
       en:artificially-sweetened-beverages | en:unsweetened-beverages | en:plant-based-beverages |
       en:hot-beverages | en:non-alcoholic-beverages | en:instant-beverages
     groups: [Drinks, Coffee and tea, Milk]
+    noun: drink
   - names: Powdered Drinks
     groups: [Other]
     noun: mix
@@ -2078,7 +2159,6 @@ sources:
     noun: water enhancer
   - names: Alcohol
     groups: [Drinks]
-    noun: mixer
     keywords: mixer
   - names: Alcoholic Beverages | en:alcoholic-beverages
     groups: [Drinks]
@@ -2095,7 +2175,7 @@ sources:
     groups: [Coffee and tea]
     noun: coffee
   - names: Milk
-    groups: [Milk]
+    groups: [Milk, Dairy]
     noun: milk
   - names: Plant Based Milk | en:milk-substitutes
     groups: [Milk]
@@ -2113,6 +2193,7 @@ sources:
     groups: [Dairy]
     noun: yogurt
     keywords: yogurt
+    trusted: true
   - names: Eggs & Egg Substitutes | Eggs/Eggs Substitutes
     groups: [Eggs]
     noun: egg
@@ -2127,17 +2208,20 @@ sources:
     noun: seasoning
   - names: Herbs & Spices | Herbs/Spices/Extracts
     groups: [Seasonings]
-    noun: seasoning
+    noun: spice
+    keywords: spice
   - names: Gravy Mix
     groups: [Sauces]
     noun: gravy
   - names: Snack, Energy & Granola Bars | Cereal/Muesli Bars
     groups: [Bars]
     noun: bar
+    trusted: true
   - names: Cereal | en:breakfast-cereals
-    groups: [Cereal]
+    groups: [Cereal, Bars]
     noun: cereal
     keywords: cereal
+    trusted: true
   - names: Processed Cereal Products | Cereals Products - Ready to Eat (Shelf Stable)
     groups: [Cereal, Bars]
     noun: cereal
@@ -2164,7 +2248,8 @@ sources:
     groups: [Pasta, Meals]
     noun: pasta
     keywords: meal
-  - names: Pizza Mixes & Other Dry Dinners | Grain Based Products / Meals
+  - names: Pizza Mixes & Other Dry Dinners | Grain Based Products / Meals |
+      Prepared/Preserved Foods Variety Packs
     groups: [Meals, Pasta, Rice and grains, Baking]
     keywords: entree
   - names: Rice | Flavored Rice Dishes
@@ -2245,7 +2330,7 @@ sources:
     groups: [Soup, Meals, Beans, Rice and grains]
     noun: stew
   - names: Pepperoni, Salami & Cold Cuts
-    groups: [Meat, Poultry, Seafood]
+    groups: [Meat, Poultry, Seafood, Snacks]
     noun: cold cut
     keywords: deli
   - names: Sausages, Hotdogs & Brats | Frozen Sausages, Hotdogs & Brats |
@@ -2336,8 +2421,7 @@ sources:
   - names: en:dairy-substitutes
     keywords: dairy free
   # Too broad to say anything about a product.
-  - names: Prepared/Preserved Foods Variety Packs |
-      Seasonings/Preservatives/Extracts Variety Packs | Food/Beverage/Tobacco Variety Packs |
+  - names: Seasonings/Preservatives/Extracts Variety Packs | Food/Beverage/Tobacco Variety Packs |
       Frozen Foods | Miscellanious | Health Care | Specialty Formula Supplements |
       Green Supplements | en:plant-based-foods-and-beverages | en:plant-based-foods | en:snacks |
       en:sweet-snacks | en:cereals-and-potatoes | en:condiments | en:cereals-and-their-products |
