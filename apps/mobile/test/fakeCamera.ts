@@ -9,7 +9,8 @@ export function createFakeCamera() {
       uri: `file:///photo-${++photoCount}.jpg`,
     })),
     recoverPhoto: jest.fn(async () => ({ status: 'cancelled' })),
-    createUploadFile: async (uri) => ({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
+    // Jest has Node's `FormData`, which accepts only a `File`.
+    createUploadFile: async (uri) => Object.assign(new File([], 'photo.jpg'), { uri }),
     deletePhoto: jest.fn(),
     openSettings: jest.fn(async () => undefined),
   });

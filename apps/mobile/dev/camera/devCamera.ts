@@ -4,40 +4,45 @@ import { Asset } from 'expo-asset';
 import type { Camera, CaptureResult, UploadFile } from '@/shared/lib/platform/camera';
 import { resizePhoto } from '@/shared/lib/platform/resizePhoto';
 
-import { promptForOption } from './promptForOption';
+import { createOptionPrompt } from './createOptionPrompt';
 
-/** Drawings of an invented product, larger than 1600 px so that they are resized. */
-const SAMPLE_PHOTOS = [
-  { label: 'Front of the pack', assetModule: require('./photos/front.jpg') as number },
-  { label: 'Nutrition label', assetModule: require('./photos/nutrition.jpg') as number },
-  { label: 'Ingredient list', assetModule: require('./photos/ingredients.jpg') as number },
-];
+const promptForPermission = createOptionPrompt({
+  sheetId: 'devCameraPermission',
+  title: 'Camera permission',
+  message: 'This development sheet replaces the system prompt and the Settings app.',
+  options: [
+    { label: 'Allow camera', value: true },
+    { label: 'Deny camera', value: false },
+  ],
+});
 
-/** Undefined until the user has been asked. A reload resets it. */
+const promptForPhoto = createOptionPrompt({
+  sheetId: 'devCameraPhoto',
+  title: 'Test camera',
+  message: 'Choose a sample photo.',
+  // Drawings of an invented product, larger than 1600 px so that they are resized.
+  options: [
+    { label: 'Front of the pack', value: require('./photos/front.jpg') as number },
+    { label: 'Nutrition label', value: require('./photos/nutrition.jpg') as number },
+    { label: 'Ingredient list', value: require('./photos/ingredients.jpg') as number },
+  ],
+});
+
+/** Undefined until the user has answered. A reload resets it. */
 let isPermissionGranted: boolean | undefined;
 
 async function requestPermission(): Promise<void> {
-  const answer = await promptForOption({
-    title: 'Camera permission',
-    message: 'This development sheet replaces the system prompt and the Settings app.',
-    options: ['Allow camera', 'Deny camera'],
-  });
-  isPermissionGranted = answer === 'Allow camera';
+  isPermissionGranted = await promptForPermission();
 }
 
 async function takePhoto(): Promise<CaptureResult> {
   if (isPermissionGranted === undefined) await requestPermission();
   if (!isPermissionGranted) return { status: 'denied' };
 
-  const answer = await promptForOption({
-    title: 'Test camera',
-    message: 'Choose a sample photo.',
-    options: SAMPLE_PHOTOS.map(({ label }) => label),
-  });
-  const sample = SAMPLE_PHOTOS.find(({ label }) => label === answer);
-  if (!sample) return { status: 'cancelled' };
+  const assetModule = await promptForPhoto();
+  if (assetModule === undefined) return { status: 'cancelled' };
 
-  const asset = await Asset.fromModule(sample.assetModule).downloadAsync();
+  const asset = await Asset.fromModule(assetModule).downloadAsync();
   return { status: 'captured', uri: await resizePhoto(asset.localUri ?? asset.uri) };
 }
 

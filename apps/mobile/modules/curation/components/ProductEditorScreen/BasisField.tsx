@@ -60,9 +60,10 @@ export function BasisField({ form: { control, getValues, setValue }, product }: 
       />
       <AlertDialog
         isVisible={isDialogOpen}
-        title="Clear the amounts?"
+        title="Keep these amounts?"
         message="Switching doesn’t convert the numbers in the form. Keep them only if they were entered under the wrong heading."
         confirmLabel="Switch and clear"
+        isDestructive
         onConfirm={() => switchBasis(createAmounts(null))}
         onCancel={() => setIsDialogOpen(false)}
       >
