@@ -113,7 +113,7 @@ def test_case_accents_and_plurals_are_ignored(name):
         ("Yellow Cake Mix", "Cake and muffin mixes"),
         ("Onion Soup Mix", "Soup mixes"),
         ("Brown Gravy Mix", "Gravy and sauce mixes"),
-        ("Lemonade Drink Mix", "Drink mixes and concentrates"),
+        ("Lemonade Drink Mix", "Drink mixes"),
     ],
 )
 def test_dry_mix_is_apart_from_the_prepared_food(name, expected):

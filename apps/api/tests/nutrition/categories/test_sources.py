@@ -61,6 +61,14 @@ def test_source_punctuation_is_ignored(source_category):
     assert classify_name("Skinless Portions", source_category) == "Fish fillets"
 
 
+def test_qualified_source_is_read_as_its_base_entry():
+    assert classify_name("Vanilla", "Ice Cream/Ice Novelties (Shelf Stable)") == "Ice cream"
+
+
+def test_dry_mix_is_apart_even_under_the_source_of_the_prepared_food():
+    assert classify_name("Ranch Dressing Mix", "Salad Dressing & Mayonnaise") == "Seasoning blends"
+
+
 def test_most_specific_tag_selects_the_category():
     assert classify_name("The Original", "en:corn-chips", "en:crisps") == "Tortilla chips"
 

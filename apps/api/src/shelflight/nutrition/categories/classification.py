@@ -118,7 +118,7 @@ def _select_rules(
         for rule in sense.rules
         if not (rule.terms and rule.terms.isdisjoint(terms))
         and rule.excluded_terms.isdisjoint(terms)
-        and (sense.group in groups or rule.category.group in groups)
+        and (sense.group in groups or rule.category.group in groups or rule.is_final)
     )
 
 

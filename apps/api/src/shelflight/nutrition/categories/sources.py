@@ -1,5 +1,6 @@
 """Interprets USDA categories and Open Food Facts category tags."""
 
+import re
 from functools import cache, lru_cache
 from typing import NamedTuple
 
@@ -63,9 +64,16 @@ def _index_entries() -> dict[tuple[str, ...], SourceEntry]:
     }
 
 
+def _find_entry(source_name: str) -> SourceEntry | None:
+    """Drop trailing qualifiers until an entry matches: "Cheese - Block" is read as "Cheese"."""
+    ends = [match.start() for match in re.finditer(r" - |\(|$", source_name)]
+    entries = (_index_entries().get(_build_source_key(source_name[:end])) for end in reversed(ends))
+    return next(filter(None, entries), None)
+
+
 @lru_cache(maxsize=16_384)
 def _interpret_source(source_name: str) -> SourceHints:
-    if entry := _index_entries().get(_build_source_key(source_name)):
+    if entry := _find_entry(source_name):
         nouns = tuple(index_nouns()[term] for term in entry.noun)
         return SourceHints(entry.groups, nouns, entry.keywords, entry.trusted)
     if source_name.startswith(_ENGLISH_TAG_PREFIX):

@@ -12,14 +12,16 @@ categories:
     Water: { energy: [0, 45] }
     Soda: { energy: [0, 75], fat: [0, 1] }
     Energy drinks: { energy: [0, 80] }
-    Sports drinks and coconut water: { energy: [0, 60] }
+    Sports drinks: { energy: [0, 50] }
+    Coconut water: { energy: [5, 65], fat: [0, 2], sugar_floor: 0.5 }
     Fruit juice and smoothies: { energy: [12, 110], carbs: [3, 28], sugar_floor: 2.5 }
     Fruit drinks and lemonade: { energy: [0, 95], fat: [0, 3] }
     Vegetable juice: { energy: [8, 70] }
     Kombucha and tonics: { energy: [0, 110] }
     Protein shakes: { energy: [10, 180], protein: [1.5, 25] }
     Protein powder: { energy: [250, 560], protein: [15, 100] }
-    Drink mixes and concentrates: { energy: [0, 520] }
+    Drink mixes: { energy: [0, 520] }
+    Juice concentrate: { energy: [90, 330], carbs: [20, 85], sugar_floor: 10 }
     Cocktail mixers: { energy: [0, 330] }
     Beer, wine and spirits: { energy: [0, 350] }
   Coffee and tea:
@@ -32,7 +34,8 @@ categories:
     Dairy milk: { energy: [28, 90], carbs: [1, 7], protein: [2, 7], sugar_floor: 1, sodium_floor: 10 }
     Flavored milk and eggnog: { energy: [30, 240], carbs: [2, 32], sugar_floor: 2, sodium_floor: 10 }
     Plant-based milk: { energy: [8, 110], fat: [0, 5] }
-    Canned milk: { energy: [60, 460], sugar_floor: 3 }
+    Evaporated milk: { energy: [60, 180], sugar_floor: 3 }
+    Condensed milk: { energy: [250, 460], carbs: [40, 85], sugar_floor: 23 }
     Coconut milk and cream: { energy: [40, 420], fat: [4, 40], protein: [0, 5] }
     Coffee creamer: { energy: [30, 340], energy_floor: 60 }
     Powdered milk and creamer: { energy: [340, 800] }
@@ -45,7 +48,7 @@ categories:
     Cream and half and half: { energy: [45, 620], carbs: [0, 18], protein: [0, 8], energy_floor: 90 }
     Whipped topping: { energy: [80, 450] }
   Cheese:
-    Hard cheese: { energy: [130, 550], protein: [12, 45], carbs: [0, 26], sodium_floor: 125 }
+    Hard cheese: { energy: [130, 550], protein: [12, 45], carbs: [0, 26], energy_floor: 200, sodium_floor: 125 }
     Parmesan and grating cheese: { energy: [280, 600], protein: [15, 60], carbs: [0, 42], sodium_floor: 200 }
     Mozzarella and fresh cheese: { energy: [120, 450], protein: [10, 40], carbs: [0, 15], sodium_floor: 15 }
     American cheese: { energy: [115, 450], carbs: [0, 28], sodium_floor: 200 }
@@ -73,7 +76,8 @@ categories:
     Bagels and English muffins: { energy: [140, 380], carbs: [28, 75], sodium_floor: 100 }
     Tortillas and taco shells: { energy: [80, 560], carbs: [18, 92] }
     Flatbreads: { energy: [130, 380], carbs: [28, 75], sodium_floor: 40 }
-    Biscuits and croissants: { energy: [200, 480], carbs: [28, 65], sugar: [0, 24], sodium_floor: 125 }
+    Biscuits and cornbread: { energy: [200, 480], carbs: [28, 65], sugar: [0, 24], sodium_floor: 125 }
+    Croissants: { energy: [250, 520], carbs: [28, 65], sodium_floor: 100 }
     Croutons and salad toppings: { energy: [300, 720], sodium_floor: 20 }
   Cakes and pastries:
     Cakes and brownies: { energy: [190, 580], carbs: [22, 85], sugar_floor: 8, sodium_floor: 10 }
@@ -95,13 +99,13 @@ categories:
     Vegetable and grain chips: { energy: [300, 660] }
     Puffed snacks: { energy: [330, 680], carbs: [15, 100], sodium_floor: 10 }
     Pretzels: { energy: [300, 560], carbs: [45, 95], sodium_floor: 150 }
-    Popcorn: { energy: [280, 680], carbs: [28, 100] }
+    Popcorn: { energy: [280, 680], carbs: [28, 100], sugar: [0, 70] }
     Popcorn kernels: { energy: [260, 430], fat: [0, 6], sugar: [0, 4], sodium: [0, 30] }
     Snack mixes: { energy: [330, 650], sodium_floor: 10 }
     Roasted beans and corn: { energy: [340, 580], fat: [5, 40] }
     Pork rinds and cheese crisps: { energy: [440, 720], protein: [28, 80], carbs: [0, 22], sodium_floor: 200 }
     Seaweed snacks: { energy: [150, 800] }
-    Jerky and meat sticks: { energy: [105, 620], protein: [3, 75], sodium_floor: 250 }
+    Jerky and meat sticks: { energy: [105, 620], protein: [3, 85], carbs: [0, 54], sodium_floor: 250 }
     Snack packs: { energy: [50, 560], sodium_floor: 20 }
   Nuts and seeds:
     Almonds: { energy: [430, 720], fat: [20, 68] }
@@ -112,12 +116,13 @@ categories:
     Chia, flax and hemp seeds: { energy: [330, 700], fat: [15, 65] }
     Trail mix: { energy: [320, 700], fat: [5, 62], sugar: [1, 75] }
   Candy:
-    Gummy and chewy candy: { energy: [100, 480], carbs: [40, 105], sugar_floor: 15 }
+    Gummy and chewy candy: { energy: [100, 480], fat: [0, 12], carbs: [40, 105], sugar_floor: 15 }
     Caramels, toffee and fudge: { energy: [280, 640], sugar_floor: 10 }
     Marshmallows: { energy: [200, 480], carbs: [55, 105], sugar_floor: 15 }
     Hard and novelty candy: { energy: [100, 600], carbs: [30, 105], sugar_floor: 15 }
     Fruit snacks: { energy: [180, 430], carbs: [50, 100], sugar_floor: 23 }
-    Gum and mints: { energy: [0, 520], fat: [0, 12] }
+    Mints: { energy: [0, 520], fat: [0, 12] }
+    Chewing gum: { energy: [0, 500] }
   Chocolate:
     Dark chocolate: { energy: [330, 700], fat: [18, 65] }
     Milk and white chocolate: { energy: [350, 680], fat: [18, 55], sugar_floor: 23 }
@@ -230,8 +235,8 @@ categories:
   Sauces:
     Pasta sauce: { energy: [20, 190], sodium_floor: 20 }
     Tomato sauce and paste: { energy: [15, 160], fat: [0, 4], sugar_floor: 1 }
-    Alfredo and cheese sauce: { energy: [45, 420], sodium_floor: 125 }
-    Pesto: { energy: [110, 720], fat: [8, 75], sodium_floor: 100 }
+    Alfredo and cheese sauce: { energy: [45, 420], carbs: [0, 25], sodium_floor: 125 }
+    Pesto: { energy: [110, 720], fat: [8, 75], carbs: [0, 27], sodium_floor: 100 }
     Barbecue sauce: { energy: [10, 330], sugar_floor: 1, sodium_floor: 50 }
     Hot sauce: { energy: [0, 360], sodium_floor: 20 }
     Soy and fish sauce: { energy: [0, 320], sodium_floor: 1000 }
@@ -239,7 +244,7 @@ categories:
     Curry and cooking sauce: { energy: [25, 300], sodium_floor: 60 }
     Enchilada and taco sauce: { energy: [0, 200], sodium_floor: 100 }
     Marinades and steak sauce: { energy: [0, 450], protein: [0, 14], sodium_floor: 20 }
-    Cooking pastes: { energy: [0, 650] }
+    Cooking pastes: { energy: [0, 750] }
     Gravy: { energy: [15, 180], sodium_floor: 100 }
     Gravy and sauce mixes: { energy: [180, 600], sodium_floor: 300 }
   Condiments:
@@ -249,11 +254,12 @@ categories:
     Creamy dressing: { energy: [0, 720], sodium_floor: 100 }
     Vinaigrette: { energy: [0, 720], sodium_floor: 20 }
     Cocktail sauce and horseradish: { energy: [0, 450], sodium_floor: 20 }
-    Vinegar and cooking wine: { energy: [0, 340], fat: [0, 1] }
+    Vinegar: { energy: [0, 340], fat: [0, 1] }
+    Cooking wine: { energy: [0, 280], fat: [0, 1] }
     Lemon and lime juice: { energy: [0, 45], sugar: [0, 4] }
   Dips:
     Salsa: { energy: [0, 150], sodium_floor: 30 }
-    Hummus: { energy: [70, 400], sodium_floor: 50 }
+    Hummus: { energy: [60, 400], sodium_floor: 50 }
     Guacamole: { energy: [65, 280], sodium_floor: 50 }
     Savory dips: { energy: [25, 700], sodium_floor: 60 }
   Pickles and olives:
@@ -261,7 +267,8 @@ categories:
     Olives: { energy: [60, 460], fat: [4, 48], sodium_floor: 200 }
     Pickled peppers: { energy: [0, 250], sodium_floor: 20 }
     Pickled vegetables: { energy: [0, 330], sodium_floor: 30 }
-    Relish and chutney: { energy: [0, 340] }
+    Relish: { energy: [0, 240], sodium_floor: 30 }
+    Chutney and cranberry sauce: { energy: [15, 340] }
     Tapenade and bruschetta: { energy: [20, 600], carbs: [0, 40], sodium_floor: 60 }
   Spreads:
     Nut and seed butters: { energy: [370, 780], fat: [17, 78], protein: [3, 50] }
@@ -278,10 +285,12 @@ categories:
     Syrup and molasses: { energy: [0, 450], fat: [0, 5], sugar_floor: 15 }
   Baking:
     Flour and cornmeal: { energy: [250, 450], carbs: [50, 105] }
-    Coconut and nut flours: { energy: [280, 780], fat: [5, 75], carbs: [0, 68] }
+    Nut flours and powders: { energy: [280, 780], fat: [5, 75], carbs: [0, 68] }
+    Shredded coconut: { energy: [330, 780], fat: [20, 75], protein: [0, 15] }
     Cake and muffin mixes: { energy: [220, 560], sugar_floor: 3, sodium_floor: 30 }
     Cookie and brownie mixes: { energy: [220, 580], sugar_floor: 3 }
-    Pancake and bread mixes: { energy: [250, 560] }
+    Bread and biscuit mixes: { energy: [250, 560] }
+    Pancake and waffle mixes: { energy: [250, 560], sodium_floor: 30 }
     Breadcrumbs and coatings: { energy: [230, 500] }
     Cookie dough: { energy: [300, 560], sugar_floor: 8 }
     Pie crusts and pastry dough: { energy: [220, 580], carbs: [25, 80] }
@@ -303,14 +312,15 @@ categories:
 
 # Families of categories that share head nouns. Terms are separated by commas and have at most three
 # words. Case, accents, plurals, punctuation and the words "and", "n", "of" and "the" are ignored.
-#   nouns      Head nouns that select the family. A noun of several families tries them in order.
-#   flavors    Head nouns that often name a flavor or an ingredient, and so yield to `nouns`.
-#   rules      The first rule whose terms occur in the name and whose category fits the label wins.
-#              A rule without terms always applies. Its own `nouns` and `flavors` also select the
-#              family, and its `keywords` do not.
-#   unless     Terms in the name that disable the rule, or every rule of the family.
-#   final      The rule wins even when the label does not fit, as for a mix labeled as prepared.
+#   nouns              Head nouns that select the family. A noun of two families tries both in order.
+#   flavors            Head nouns that often name a flavor or an ingredient, and so yield to `nouns`.
 #   never_subordinate  The nouns can be the head after a preposition: "chicken with rice soup".
+#   rules              The first rule whose terms occur in the name and whose category fits the
+#                      label wins. A rule without terms always applies. Its own `nouns` and
+#                      `flavors` also select the family, and its `keywords` do not.
+#   unless             Terms in the name that disable the rule, or every rule of the family.
+#   final              The rule wins even when the label or the source's groups do not fit, as for
+#                      a mix labeled as prepared.
 families:
   # Phrases that contain a head noun but are not one.
   - nouns: sugar free, no sugar, zero sugar, added sugar, less sugar, low sugar, reduced sugar,
@@ -330,9 +340,9 @@ families:
         nouns: snack mix, party mix, chex mix, pub mix, bombay mix, sesame sticks, cracker mix,
           munchies
       - category: Seasoning blends
-        unless: soup
         keywords: seasoning mix, spice mix, rub mix, marinade mix, dip mix, dressing mix, chili mix,
           guacamole mix, salsa mix, masala mix, brine mix, taco mix, pickle mix
+        unless: soup
         final: true
       - category: Gravy and sauce mixes
         nouns: gravy granules
@@ -349,7 +359,7 @@ families:
           salmon cake, tuna cake
       - category: Frosting
         keywords: frosting mix, icing mix
-      - category: Pancake and bread mixes
+      - category: Pancake and waffle mixes
         keywords: pancake, waffle mix, flapjack mix, crepe mix, hotcake
         final: true
       - category: Cookie and brownie mixes
@@ -362,7 +372,7 @@ families:
       - category: Pudding and gelatin mixes
         keywords: pudding, gelatin, dessert mix, flan, custard, mousse, filling mix, cheesecake mix,
           ice cream mix, topping mix, pie mix
-      - category: Pancake and bread mixes
+      - category: Bread and biscuit mixes
         keywords: bread mix, biscuit mix, baking mix, cornbread, crust mix, dough mix, roll mix,
           hushpuppy, hush puppy, tortilla mix, wrap mix, breadstick, pizza, ball mix, dumpling mix,
           machine mix
@@ -372,30 +382,30 @@ families:
         keywords: cocoa mix, hot chocolate, hot cocoa, cappuccino, latte, coffee mix, chai, mocha,
           chocolate drink, drinking chocolate, milk mix, coffee drink
       - category: Cocktail mixers
-        unless: tea, unsweetened, drink mix
         nouns: mixer, grenadine, cocktail mix, cocktail syrup
         flavors: margarita, bloody mary, daiquiri
         keywords: colada mix, mojito mix, sour mix, martini, mule, old fashioned mix, tai mix
+        unless: tea, unsweetened, drink mix
       - category: Fresh and frozen fruit
         keywords: smoothie mix, berry mix, fruit mix
-      - category: Drink mixes and concentrates
+      - category: Drink mixes
         nouns: drink powder, powder drink, powdered drink, beverage powder, drink sticks,
           juice powder
         keywords: drink, beverage, tea mix, lemonade, electrolyte, hydration, cider mix, smoothie
       - category: Rice and grain mixes
         keywords: rice mix, pilaf, risotto, jambalaya, couscous, quinoa mix, paella, vermicelli mix
       - category: Pasta and dinner mixes
-        keywords: macaroni cheese, mac cheese
-      - category: Pasta and dinner mixes
-        keywords: pasta, dinner mix, noodle, falafel
+        keywords: macaroni cheese, mac cheese, pasta, dinner mix, noodle, falafel
       - category: Instant potatoes
         keywords: potato, latke
   - nouns: baking kit, cake kit, cupcake kit, brownie kit
     rules:
       - category: Cookie and brownie mixes
         keywords: cookie, brownie, bar
-      - category: Pancake and bread mixes
-        keywords: pancake, waffle, bread, biscuit
+      - category: Pancake and waffle mixes
+        keywords: pancake, waffle
+      - category: Bread and biscuit mixes
+        keywords: bread, biscuit
       - category: Cake and muffin mixes
         keywords: cake, cupcake, muffin, dessert, chocolate, cinnamon, lemon, vanilla
   - flavors: mix, medley, blend
@@ -411,10 +421,10 @@ families:
 
   # Drinks
   - nouns: water enhancer, enhancer, drink enhancer, water drops, flavor drops, cordial,
-      drink concentrate, frozen concentrate, juice concentrate, tea concentrate, fruit squash,
-      orange squash, strength squash, blackcurrant squash, lemon squash
+      drink concentrate, tea concentrate, fruit squash, orange squash, strength squash,
+      blackcurrant squash, lemon squash
     rules:
-      - category: Drink mixes and concentrates
+      - category: Drink mixes
   - nouns: soda, cola, soft drink, root beer, ginger ale, gingerale, ginger beer, birch beer,
       rootbeer, soda pop, tonic water, sarsaparilla, pepsi, coke, dr pepper, sprite, fanta,
       mountain dew, mtn dew, ginger brew, malta, malt beverage, fresca
@@ -428,7 +438,7 @@ families:
       - category: Energy drinks
         nouns: energy drink, energy shot, energy supplement
         keywords: energy
-      - category: Sports drinks and coconut water
+      - category: Sports drinks
         nouns: thirst quencher, gatorade, powerade, electrolyte solution
         keywords: sport, electrolyte, hydration, isotonic, superdrink
       - category: Yogurt drinks and buttermilk
@@ -442,17 +452,15 @@ families:
         keywords: vinegar, probiotic
       - category: Iced tea
         keywords: tea, yerba mate, chai, matcha
-      - category: Sports drinks and coconut water
-        keywords: coconut water
+      - category: Coconut water
+        keywords: coconut water, coconut juice
       - category: Plant-based milk
         keywords: almond, almondmilk, soy, soya, soymilk, oat, oatmilk, rice, cashew, hemp,
           coconutmilk, coconut milk, non dairy, dairy free, plant based, flax, macadamia, horchata
       - category: Flavored milk and eggnog
         keywords: milk, chocolate, dairy
       - category: Water
-        keywords: sparkling water, seltzer, carbonated water
-      - category: Water
-        keywords: water
+        keywords: sparkling water, seltzer, carbonated water, water
       - category: Fruit drinks and lemonade
         nouns: lemonade, limeade
       - category: Soda
@@ -460,15 +468,15 @@ families:
       - category: Fruit juice and smoothies
         keywords: smoothie
       - category: Fruit drinks and lemonade
+      - category: Juice concentrate
+        keywords: frozen
       - category: Protein powder
-      - category: Drink mixes and concentrates
+      - category: Drink mixes
   - nouns: seltzer, sparkling water, spring water, mineral water, drinking water, purified water
     flavors: water
     rules:
-      - category: Sports drinks and coconut water
+      - category: Coconut water
         nouns: coconut water, coconut juice, maple water
-      - category: Water
-        keywords: sparkling, seltzer, carbonated, fizzy
       - category: Water
   - nouns: juice, cider, juice blend
     flavors: shot
@@ -479,8 +487,8 @@ families:
           shot, water, sparkling, lemonade, tea, spinach
       - category: Beer, wine and spirits
         keywords: hard apple
-      - category: Sports drinks and coconut water
-        keywords: coconut water
+      - category: Coconut water
+        keywords: coconut water, coconut juice
       - category: Broth and stock
         keywords: clam juice
       - category: Cocktail mixers
@@ -493,7 +501,8 @@ families:
       - category: Fruit drinks and lemonade
         keywords: cocktail, drink, diet, light, aloe, beverage, nectar
       - category: Fruit juice and smoothies
-      - category: Drink mixes and concentrates
+      - category: Juice concentrate
+        nouns: frozen concentrate, juice concentrate, fruit concentrate
         keywords: concentrate, concentrated, frozen
   - nouns: smoothie, shake, milkshake
     rules:
@@ -507,15 +516,15 @@ families:
         keywords: milk, milkshake, dairy
       - category: Protein shakes
       - category: Protein powder
-  - unless: mushroom powder
-    nouns: protein powder, whey, whey protein, protein isolate, collagen peptides, meal replacement,
+  - nouns: protein powder, whey, whey protein, protein isolate, collagen peptides, meal replacement,
       protein supplement
+    unless: mushroom powder
     rules:
       - category: Protein powder
       - category: Protein shakes
-  - unless: ginger, root, birch, soda
-    flavors: beer, wine, lager, ale, stout, vodka, gin, whisky, whiskey, rum, liqueur, prosecco,
+  - flavors: beer, wine, lager, ale, stout, vodka, gin, whisky, whiskey, rum, liqueur, prosecco,
       hard cider, hard seltzer
+    unless: ginger, root, birch, soda
     rules:
       - category: Beer, wine and spirits
 
@@ -526,21 +535,21 @@ families:
       - category: Kombucha and tonics
         keywords: kombucha
         unless: bag
-      - category: Drink mixes and concentrates
+      - category: Drink mixes
         keywords: mix
       - category: Tea bags and leaves
         nouns: tea bag, teabag
         keywords: bag, sachet, loose, pod, k cup, powder
       - category: Iced tea
       - category: Tea bags and leaves
-      - category: Drink mixes and concentrates
+      - category: Drink mixes
   - nouns: cold brew, iced coffee, frappuccino
     flavors: coffee, latte, espresso, cappuccino, macchiato, mocha
     rules:
       - category: Ground and instant coffee
         keywords: ground, instant, pod, whole bean, k cup, capsule
       - category: Coffee drinks
-      - category: Drink mixes and concentrates
+      - category: Drink mixes
         keywords: concentrate
       - category: Ground and instant coffee
         keywords: coffee
@@ -568,9 +577,9 @@ families:
   - nouns: milk alternative, milk substitute
     flavors: milk
     rules:
-      - category: Canned milk
+      - category: Condensed milk
         keywords: condensed
-      - category: Canned milk
+      - category: Evaporated milk
         keywords: evaporated
       - category: Plant-based milk
         nouns: almondmilk, soymilk, oatmilk, coconutmilk, cashewmilk, flaxmilk, hempmilk, ricemilk,
@@ -643,10 +652,8 @@ families:
         keywords: yogurt
       - category: Sorbet and ice pops
         nouns: ice pop, popsicle, freezer pop, fruit pop, ice lolly, freeze pop, ice bar, paleta,
-          frozen fruit bar, freezer bar
+          frozen fruit bar, freezer bar, sorbet, sorbetto, sherbet, italian ice, water ice
         keywords: fruit bar, juice bar, sorbet bar
-      - category: Sorbet and ice pops
-        nouns: sorbet, sorbetto, sherbet, italian ice, water ice
       - category: Ice cream
         keywords: *dairy_free
       - category: Ice cream bars and sandwiches
@@ -667,8 +674,8 @@ families:
         keywords: cottage
         final: true
       - category: Cream cheese and spreads
-        flavors: cream cheese, neufchatel, soft cheese
         nouns: cream cheese spread
+        flavors: cream cheese, neufchatel, soft cheese
         unless: mascarpone, brie, camembert, semi soft
       - category: Sour cream and mascarpone
         flavors: mascarpone
@@ -681,11 +688,8 @@ families:
       - category: American cheese
         keywords: american, singles, process, processed, cheese product, cheese food, imitation
       - category: Feta, goat and blue cheese
-        flavors: gorgonzola, stilton, roquefort
-        keywords: blue, bleu
-      - category: Feta, goat and blue cheese
-        flavors: feta, chevre
-        keywords: goat
+        flavors: gorgonzola, stilton, roquefort, feta, chevre
+        keywords: blue, bleu, goat
       - category: Brie and soft cheese
         flavors: brie, camembert, taleggio
         keywords: soft ripened, triple creme, triple cream
@@ -723,13 +727,12 @@ families:
   - flavors: egg
     rules:
       - category: Eggs
-      - category: Eggs
-        keywords: egg white, substitute, liquid, egg product, plant
 
   # Cereal and bars
-  - unless: frozen, ice cream
-    nouns: bar, macrobar, flapjack, energy bite, protein bite, protein ball, energy ball,
-      granola bite, oat bite, krispies treats, marshmallow square, rice treat
+  - nouns: bar, macrobar, flapjack, energy bite, protein bite, protein ball, energy ball,
+      granola bite, oat bite, krispies treats, nut bite, marshmallow treat, crispy treat,
+      marshmallow square, rice treat
+    unless: frozen, ice cream
     never_subordinate: true
     rules:
       - category: Jerky and meat sticks
@@ -773,7 +776,7 @@ families:
       - category: Crusty and garlic bread
         nouns: garlic knot, breadstick, bread stick, texas toast, garlic toast
         keywords: garlic bread, cheese bread, garlic baguette, cheesy bread
-      - category: Biscuits and croissants
+      - category: Biscuits and cornbread
         nouns: cornbread, corn bread
       - category: Cakes and brownies
         keywords: banana, pumpkin bread, zucchini, cake, lemon, gingerbread, pumpkin loaf
@@ -815,14 +818,15 @@ families:
           danish, chocolate, caramel
       - category: Cakes and brownies
         keywords: swiss roll, cake, creme, pumpkin roll, jelly roll
-      - category: Biscuits and croissants
+      - category: Croissants
         keywords: crescent, croissant
       - category: Buns and rolls
-        keywords: hot dog, hamburger, steak roll, club roll, sausage bun, dinner roll
+        keywords: hot dog, hamburger, steak roll, club roll, sausage bun, dinner roll, bakery bread
       - category: Sandwiches and wraps
         keywords: *fillings
       - category: Buns and rolls
   - nouns: bagel, croissant, english muffin, crumpet, bialy, crescent
+    never_subordinate: true
     rules:
       - category: Breakfast sandwiches
         keywords: &breakfast_fillings sausage, bacon, egg cheese, egg white, ham egg
@@ -831,16 +835,14 @@ families:
       - category: Pizza
         keywords: pizza
       - category: Bagels and English muffins
-        keywords: bagel, bialy
-      - category: Bagels and English muffins
-        keywords: english muffin, crumpet
-      - category: Biscuits and croissants
+        keywords: bagel, bialy, english muffin, crumpet
+      - category: Croissants
         keywords: croissant, crescent
   - nouns: biscuit
     rules:
       - category: Breakfast sandwiches
         keywords: sausage, bacon, egg, chicken, ham
-      - category: Biscuits and croissants
+      - category: Biscuits and cornbread
         keywords: buttermilk, flaky, homestyle, southern, jumbo, dough, butter, cheddar, texas,
           frozen, garlic
       - category: Crackers
@@ -848,10 +850,10 @@ families:
       - category: Cold cereal
         keywords: cereal, wheat biscuit
       - category: Cookies
-      - category: Biscuits and croissants
-  - unless: meal
-    nouns: crouton, salad topping, salad topper, fried onions, crispy onions, bacon bits,
+      - category: Biscuits and cornbread
+  - nouns: crouton, salad topping, salad topper, fried onions, crispy onions, bacon bits,
       wonton strips, salad toppins, salad fixins
+    unless: meal
     rules:
       - category: Trail mix
         keywords: cranberry, cherry, fruit
@@ -863,14 +865,12 @@ families:
   - nouns: cheesecake, cheese cake
     rules:
       - category: Cheesecake
-  - unless: protein
-    nouns: cake, torte, gateau, panettone, pandoro, stollen, shortcake, fruitcake, tiramisu, bundt,
+  - nouns: cake, torte, gateau, panettone, pandoro, stollen, shortcake, fruitcake, tiramisu, bundt,
       sponge, babka, yule log, cake bar, poundcake, sponge pudding, christmas pudding,
-      toffee pudding, bread pudding
+      toffee pudding, bread pudding, cupcake, snack cake, whoopie pie, cake pop, petit four,
+      madeleine
+    unless: protein
     rules:
-      - category: Cakes and brownies
-        nouns: cupcake, snack cake, whoopie pie, cake pop, petit four, madeleine
-        keywords: bite, creme filled, cream filled
       - category: Cakes and brownies
   - nouns: brownie, blondie
     rules:
@@ -885,10 +885,15 @@ families:
       - category: Bagels and English muffins
         keywords: english, toasting, sourdough
       - category: Muffins
+  - nouns: sausage roll
+    rules:
+      - category: Buns and rolls
+        keywords: bakery bread
+      - category: Savory pies
   - nouns: pie, tart, cobbler, tartlet, galette, crostata, apple crisp, apple crumble
     rules:
       - category: Savory pies
-        nouns: pot pie, pasty, sausage roll, shepherds pie
+        nouns: pot pie, pasty, shepherds pie
         keywords: &savory_fillings chicken, beef, steak, pork, turkey, meat, spinach, fish, cottage,
           lamb, onion, mushroom, ham, sausage, bacon, vegetable, feta, tomato, cheddar, savory,
           savoury
@@ -899,7 +904,7 @@ families:
     rules:
       - category: Dumplings and egg rolls
         keywords: pierogi, pierogy
-      - category: Biscuits and croissants
+      - category: Croissants
         keywords: croissant
       - category: Savory pies
         keywords: *savory_fillings
@@ -907,8 +912,8 @@ families:
         nouns: pop tart, toaster tart
         keywords: toaster
       - category: Sweet rolls and pastries
-  - unless: mix
-    nouns: pancake, waffle, french toast, crepe, blintz, hotcake
+  - nouns: pancake, waffle, french toast, crepe, blintz, hotcake
+    unless: mix
     rules:
       - category: Breakfast sandwiches
         keywords: *breakfast_fillings
@@ -918,14 +923,12 @@ families:
       - category: Cookie dough
   - nouns: cookie, shortbread, macaroon, macaron, biscotti, meringue, gingersnap, ginger snap,
       stroopwafel, wafel, pizzelle, ladyfinger, lady finger, digestives, cookie bar, fig bar,
-      house kit, amaretti, custard cream, bourbon cream, ginger nut
+      amaretti, custard cream, bourbon cream, ginger nut, wafer, wafer roll, wafer bar,
+      sandwich creme, cookie sandwich
     flavors: gingerbread, snickerdoodle
     rules:
       - category: Cookie dough
         keywords: dough, ready to bake
-      - category: Cookies
-        nouns: wafer, wafer roll, wafer bar, sandwich creme, cookie sandwich
-        keywords: sandwich
       - category: Cookies
 
   # Crackers and snacks
@@ -981,16 +984,18 @@ families:
         keywords: cookie, brownie, cinnamon, waffle, butter crisp, chocolate crisp
       - category: Baking chocolate and chips
         keywords: chocolate
+        unless: crisp
       - category: Potato chips
+        unless: chocolate
       - category: Fries and hash browns
-        unless: crisps, potato chips, salty
         keywords: oven chips, frozen, chunky chips, home chips, steak cut, straight cut,
           triple cooked, crinkle cut
+        unless: crisps, potato chips, salty
   - nouns: pretzel
     rules:
       - category: Coated nuts, fruit and pretzels
-        keywords: &coatings chocolate, yogurt, yoghurt, choc, candy coated, jordan, carob, creme,
-          fudge
+        keywords: &coatings chocolate, yogurt, chocolatey, chocolaty, yoghurt, choc, candy coated,
+          jordan, carob, creme, fudge
       - category: Appetizers
         keywords: soft, frozen
       - category: Pretzels
@@ -1041,20 +1046,20 @@ families:
           onion, fries, salty
 
   # Nuts and seeds
-  - nouns: nut butter, peanut spread, almond spread, peanut butter spread, tahini, tahina,
-      seed butter, sunflower butter, hazelnut butter, walnut butter, pecan butter, coconut butter,
-      sunbutter, macadamia butter, pistachio butter, sesame paste, peanut powder,
-      peanut butter powder
+  - nouns: nut butter, peanut spread, almond spread, peanut butter spread, seed butter,
+      sunflower butter, hazelnut butter, walnut butter, pecan butter, coconut butter, sunbutter,
+      macadamia butter, pistachio butter, peanut powder, peanut butter powder
     flavors: peanut butter, almond butter, cashew butter
     rules:
       - category: Nut and seed butters
         unless: powder, powdered
-      - category: Coconut and nut flours
+      - category: Nut flours and powders
         keywords: powder, powdered, flour
       - category: Chocolate and cookie spreads
         keywords: chocolate, cocoa
       - category: Nut and seed butters
   - flavors: nut, soynut, macadamia, hazelnut, filbert, pignoli
+    unless: powder
     rules:
       - category: Coated nuts, fruit and pretzels
         keywords: *coatings
@@ -1067,9 +1072,7 @@ families:
       - category: Almonds
         flavors: almond
       - category: Mixed and other nuts
-        flavors: pistachio
-      - category: Mixed and other nuts
-        flavors: walnut, pecan
+        flavors: pistachio, walnut, pecan
       - category: Peanuts
         flavors: peanut, cacahuate
       - category: Mixed and other nuts
@@ -1082,8 +1085,8 @@ families:
         flavors: pepita, sunflower kernel, sunflower
         keywords: sunflower, pumpkin, watermelon
       - category: Chia, flax and hemp seeds
-        flavors: chia, flax, flaxseed, linseed, hemp heart, hempseed
         nouns: flaxseed meal, flax meal
+        flavors: chia, flax, flaxseed, linseed, hemp heart, hempseed
         keywords: hemp, sesame
 
   # Candy and chocolate
@@ -1104,11 +1107,11 @@ families:
       - category: Chocolate candy
   - nouns: gum, gumball, bubblegum
     rules:
-      - category: Gum and mints
+      - category: Chewing gum
   - nouns: breath mint, buttermint
     flavors: mint, peppermint
     rules:
-      - category: Gum and mints
+      - category: Mints
   - nouns: fruit snack, fruit flavored snack, energy chew, fruit strip, fruit leather, fruit roll,
       fruit twist
     rules:
@@ -1130,7 +1133,7 @@ families:
       - category: Caramels, toffee and fudge
         nouns: brittle, halva, halvah, marzipan, turron
         flavors: caramel, toffee, fudge, nougat
-      - category: Gum and mints
+      - category: Mints
         keywords: mint, peppermint
       - category: Hard and novelty candy
 
@@ -1154,9 +1157,9 @@ families:
       - category: Pudding and gelatin mixes
 
   # Soup
-  - unless: meal, bowl
-    nouns: broth, stock, bouillon, consomme, soup base, chicken base, beef base, vegetable base,
+  - nouns: broth, stock, bouillon, consomme, soup base, chicken base, beef base, vegetable base,
       stock cube
+    unless: meal, bowl
     rules:
       - category: Bouillon
         keywords: bouillon, cube, base, concentrate, granule, powder, stock pot
@@ -1259,8 +1262,8 @@ families:
       - category: Quinoa and whole grains
       - category: Rice and grain mixes
       - category: Cooked rice and grains
-  - unless: meal
-    nouns: stuffing, cornbread dressing
+  - nouns: stuffing, cornbread dressing
+    unless: meal
     rules:
       - category: Stuffing
 
@@ -1327,10 +1330,8 @@ families:
         keywords: rice, noodle, mein, pad thai, biryani, paella, jambalaya, curry, masala, teriyaki,
           korma
       - category: Meat and seafood meals
-        keywords: shrimp, salmon, fish, tuna, seafood, cod, crab, lobster, prawn, tilapia
-      - category: Meat and seafood meals
-        keywords: chicken, beef, pork, turkey, steak, meatloaf, meat, meatball, sausage, lamb, rib,
-          ham, duck
+        keywords: shrimp, salmon, fish, tuna, seafood, cod, crab, lobster, prawn, tilapia, chicken,
+          beef, pork, turkey, steak, meatloaf, meat, meatball, sausage, lamb, rib, ham, duck
       - category: Mixed vegetables
         keywords: stir fry
       - category: Potato and vegetable sides
@@ -1349,18 +1350,15 @@ families:
         keywords: noodle, mein, pad thai
 
   # Salads
-  - unless: sandwich
-    nouns: salad, salad kit, salad blend, salad mix, salad bowl, chopped kit
+  - nouns: salad, salad kit, salad blend, salad mix, salad bowl, chopped kit
+    unless: sandwich
     rules:
       - category: Canned fruit
         keywords: fruit salad, citrus salad
       - category: Deli side salads
-        nouns: coleslaw, slaw
-      - category: Deli side salads
-        keywords: potato, macaroni, pasta, orzo, tortellini, noodle, rotini, penne
-      - category: Deli side salads
-        nouns: tabbouleh, tabouli, taboule
-        keywords: bean salad, quinoa, lentil, chickpea, couscous, grain, farro, edamame, wheatberry
+        nouns: coleslaw, slaw, tabbouleh, tabouli, taboule
+        keywords: potato, macaroni, pasta, orzo, tortellini, noodle, rotini, penne, bean salad,
+          quinoa, lentil, chickpea, couscous, grain, farro, edamame, wheatberry
       - category: Salad kits and bowls
         keywords: kit, caesar, cobb, chef, vinaigrette, lettuce, romaine, bowl
       - category: Chicken, egg and seafood salad
@@ -1394,10 +1392,12 @@ families:
       - category: Meat substitutes
         keywords: veggie, vegan, vegetarian, meatless, plant, bean, garden, quinoa, vegetable,
           meat free, soy, lentil, chickpea, jackfruit, tofu
+        unless: white meat
       - category: Sausages
         keywords: sausage, breakfast
       - category: Breaded seafood and fish cakes
         keywords: salmon, fish, tuna, crab, shrimp, mahi, cod, pollock
+        final: true
       - category: Fries and hash browns
         keywords: potato, hash brown, hashbrown
       - category: Burgers and ground meat
@@ -1414,10 +1414,9 @@ families:
       linguica, smokies, wurst, black pudding, white pudding, haggis
     flavors: sausage, chorizo, link
     rules:
-      - &meat_substitutes
-        category: Meat substitutes
-        keywords: vegan, vegetarian, meatless, plant based, plant protein, veggie, meat free,
-          soy chorizo
+      - category: Meat substitutes
+        keywords: &meatless vegan, vegetarian, meatless, plant based, plant protein, veggie,
+          meat free, soy chorizo
       - category: Canned meat and pate
         keywords: vienna
       - category: Hot dogs
@@ -1426,11 +1425,10 @@ families:
       - category: Salami and cured meats
         keywords: summer, dry, salami, dried
       - category: Sausages
-        keywords: breakfast, maple, patty, country sausage, sage, brown serve
-      - category: Sausages
   - nouns: meatball, meat ball, kofta
     rules:
-      - *meat_substitutes
+      - category: Meat substitutes
+        keywords: *meatless
       - category: Meatballs
         unless: spaghetti, pasta, couscous, rice
       - category: Pasta meals
@@ -1439,7 +1437,8 @@ families:
       charcuterie, jamon serrano, serrano ham, parma ham, speck, saucisson
     flavors: pepperoni, prosciutto, pancetta
     rules:
-      - *meat_substitutes
+      - category: Meat substitutes
+        keywords: *meatless
       - category: Snack packs
         keywords: mozzarella, cheese, provolone, panino
       - category: Salami and cured meats
@@ -1447,7 +1446,8 @@ families:
       souse, lunch meat, lunchmeat, cold cut, pork roll, pickle loaf, pimento loaf, ham cheese loaf
     flavors: roast beef, corned beef
     rules:
-      - *meat_substitutes
+      - category: Meat substitutes
+        keywords: *meatless
       - category: Deli beef and bologna
   - nouns: luncheon meat, pate, potted meat, spam, corned beef hash, luncheon loaf, scrapple,
       ham spread, rillettes, terrine, liver mousse
@@ -1455,18 +1455,24 @@ families:
       - category: Canned meat and pate
   - flavors: bacon, rasher, lardon, salt pork
     rules:
-      - *meat_substitutes
+      - category: Meat substitutes
+        keywords: *meatless
       - category: Ham
         keywords: canadian
       - category: Bacon
   - flavors: ham, ham steak, gammon, gammon steak
     rules:
-      - *meat_substitutes
+      - category: Meat substitutes
+        keywords: *meatless
+      - category: Beef, pork and lamb cuts
+        keywords: pork ham, fresh ham
+        unless: cooked, smoked, cured
       - category: Ham
   - flavors: fish, seafood, cod, tilapia, pollock, haddock, flounder, swai, catfish, whiting,
       halibut, sole, perch, mahi, snapper, bass, grouper, swordfish, hake, basa, roughy, rockfish,
       walleye, whitefish, plaice, pangasius, barramundi, smelt, pompano, redfish, croaker, monkfish,
-      porgy, amberjack, bream, pike, fish steak, swordfish steak, fish stick
+      porgy, amberjack, bream, pike, fish steak, swordfish steak, fish stick, salmon, trout,
+      steelhead, arctic char
     rules:
       - category: Breaded seafood and fish cakes
         nouns: crab cake, crabcake, fish cake, fishcake, fish finger, popcorn shrimp, salmon cake,
@@ -1477,9 +1483,8 @@ families:
         flavors: shrimp, prawn, shrimp cocktail, scampi
       - category: Crab, clams and other shellfish
         flavors: crab, crabmeat, lobster, crawfish, surimi, langostino, seafood stick, crab stick,
-          crab meat, lobster meat, claw meat, tail meat
-      - category: Crab, clams and other shellfish
-        flavors: scallop, clam, mussel, oyster, squid, calamari, octopus, conch, cuttlefish, cockle
+          crab meat, lobster meat, claw meat, tail meat, scallop, clam, mussel, oyster, squid,
+          calamari, octopus, conch, cuttlefish, cockle
         keywords: seafood mix, seafood medley
       - category: Canned and smoked fish
         flavors: sardine, anchovy, mackerel, herring, sprat, kipper, pilchard, caviar, roe
@@ -1491,11 +1496,7 @@ families:
         flavors: tuna, albacore
       - category: Canned and smoked fish
         flavors: lox, gravlax
-        keywords: smoked
-      - category: Canned and smoked fish
-        keywords: canned, tinned, in water, in oil, in brine
-      - category: Fish fillets
-        flavors: salmon, trout, steelhead, arctic char
+        keywords: smoked, canned, tinned, in water, in oil, in brine
       - category: Fish fillets
       - category: Breaded seafood and fish cakes
   - nouns: chicken nugget, popcorn chicken, chicken fries
@@ -1503,12 +1504,11 @@ families:
       turkey tenderloin, breast tenderloin, turkey roast, breast roast, breast steak, chicken meat,
       white meat, breast meat, thigh meat, dark meat, drummies
     rules:
-      - *meat_substitutes
+      - category: Meat substitutes
+        keywords: *meatless
       - category: Breaded chicken and wings
         keywords: breaded, nugget, fritter, popcorn, crispy, battered, fried, tender, tempura, kiev,
-          goujon, cordon bleu, boneless wing, wyngz
-      - category: Breaded chicken and wings
-        keywords: wing
+          goujon, cordon bleu, boneless wing, wyngz, wing
       - category: Burgers and ground meat
         keywords: ground, mince
       - category: Deli turkey and chicken
@@ -1525,7 +1525,8 @@ families:
       sparerib, tenderloin, loin, chop, carnitas, barbacoa, mince, filet mignon, pot roast, meat,
       oxtail, roast, elk, ground round, london broil
     rules:
-      - *meat_substitutes
+      - category: Meat substitutes
+        keywords: *meatless
       - category: Deli beef and bologna
         keywords: deli
       - category: Canned meat and pate
@@ -1533,9 +1534,9 @@ families:
       - category: Burgers and ground meat
         keywords: ground, mince, minced
       - category: Barbecue and cooked meats
-        unless: chicken, turkey
         keywords: cooked, pulled, bbq, barbecue, barbeque, sauce, smoked, carnitas, barbacoa, gravy,
           shredded, au jus, breaded, fried
+        unless: chicken, turkey
       - category: Beef, pork and lamb cuts
       - category: Barbecue and cooked meats
         keywords: chicken fried
@@ -1550,12 +1551,12 @@ families:
     unless: canned, greens
     rules:
       - category: Mustard
-  - unless: &meal_terms meal, bowl, entree, frozen, sauced, topped, smothered
-    nouns: mayonnaise, mayo, aioli, vegenaise, mayonesa, whipped dressing, mayonnaise dressing
+  - nouns: mayonnaise, mayo, aioli, vegenaise, mayonesa, whipped dressing, mayonnaise dressing
+    unless: &meal_terms meal, bowl, entree, frozen, sauced, topped, smothered
     rules:
       - category: Mayonnaise and sandwich sauce
-  - unless: *meal_terms
-    nouns: dressing, vinaigrette, salad cream, dressing marinade, dressing dip, vinaigrette marinade
+  - nouns: dressing, vinaigrette, salad cream, dressing marinade, dressing dip, vinaigrette marinade
+    unless: *meal_terms
     rules:
       - category: Vinaigrette
         keywords: vinaigrette
@@ -1569,10 +1570,10 @@ families:
   - nouns: vinegar, balsamic glaze, balsamic reduction, aceto
     flavors: balsamic
     rules:
-      - category: Vinegar and cooking wine
+      - category: Vinegar
   - nouns: cooking wine, cooking sherry, mirin, cooking sake
     rules:
-      - category: Vinegar and cooking wine
+      - category: Cooking wine
   - nouns: applesauce, apple sauce, fruit puree, fruit pouch, fruit sauce, compote, fruit squeeze
     flavors: puree
     rules:
@@ -1583,14 +1584,14 @@ families:
       - category: Applesauce and fruit purees
   - nouns: chutney, cranberry sauce, cranberry relish, mint sauce
     rules:
-      - category: Relish and chutney
-  - unless: *meal_terms
-    nouns: gravy
+      - category: Chutney and cranberry sauce
+  - nouns: gravy
+    unless: *meal_terms
     rules:
       - category: Gravy
       - category: Gravy and sauce mixes
-  - unless: *meal_terms
-    nouns: salsa, pico de gallo, pico, picante sauce
+  - nouns: salsa, pico de gallo, pico, picante sauce
+    unless: *meal_terms
     rules:
       - category: Salsa
       - category: Savory dips
@@ -1608,8 +1609,8 @@ families:
       - category: Dessert sauces and syrups
         keywords: caramel, chocolate, fruit dip, dessert
       - category: Savory dips
-  - unless: *meal_terms
-    nouns: sauce, marinade, glaze, condiment
+  - nouns: sauce, marinade, glaze, condiment
+    unless: *meal_terms
     rules:
       - category: Pesto
         nouns: pesto, chimichurri
@@ -1624,12 +1625,13 @@ families:
       - category: Mayonnaise and sandwich sauce
         keywords: tartar, tartare, burger, fry sauce, sandwich, remoulade, aioli, ranch, yum yum,
           special sauce, secret sauce, mayo
-        unless: stir fry
+        unless: stir fry, sloppy joe, pasta
       - category: Teriyaki and stir-fry sauce
         nouns: stir fry sauce
         keywords: teriyaki, stir fry, hoisin, oyster, sweet sour, duck sauce, plum sauce, peanut,
           sweet chili, sweet chilli, szechuan, kung pao, orange sauce, tsos, tso, pad thai, sesame,
           black bean, satay, korean, bulgogi, ginger, katsu, asian
+        unless: hot sauce
       - category: Soy and fish sauce
         nouns: aminos, shoyu, ponzu
         flavors: tamari
@@ -1639,7 +1641,7 @@ families:
       - category: Curry and cooking sauce
         keywords: curry, masala, korma, simmer, tikka, vindaloo, butter chicken, jalfrezi, balti,
           madras
-      - category: Vinegar and cooking wine
+      - category: Vinegar
         keywords: balsamic vinegar, modena
       - category: Pie filling and fruit topping
         keywords: strawberry glaze, glaze for strawberries
@@ -1668,14 +1670,14 @@ families:
       - category: Pasta sauce
         keywords: tomato, basil
       - category: Mayonnaise and sandwich sauce
-        keywords: dipping, creamy, garlic, dill
+        keywords: dipping, creamy, garlic sauce, dill
       - category: Curry and cooking sauce
-        keywords: cooking, skillet, cooker, mushroom, wine, cream, marsala, mole
+        keywords: cooking, sloppy joe, clam, skillet, cooker, mushroom, wine, cream, marsala, mole
       - category: Marinades and steak sauce
         keywords: jerk, steak, finishing, basting, mop
-  - unless: alimentary
-    nouns: paste, gochujang, sofrito, recaito, doenjang, yeast extract
+  - nouns: paste, gochujang, sofrito, recaito, doenjang, yeast extract, tahini, tahina
     flavors: miso, harissa, mole
+    unless: alimentary
     rules:
       - category: Tomato sauce and paste
         nouns: tomato concentrate
@@ -1694,9 +1696,9 @@ families:
       - category: Pickled vegetables
   - nouns: relish, chow chow, piccalilli, salad cubes
     rules:
-      - category: Relish and chutney
-  - unless: *meal_terms
-    nouns: tapenade, bruschetta, muffuletta, muffaletta, caponata, ajvar, olive salad
+      - category: Relish
+  - nouns: tapenade, bruschetta, muffuletta, muffaletta, caponata, ajvar, olive salad
+    unless: *meal_terms
     rules:
       - category: Tapenade and bruschetta
   - nouns: gherkin, cornichon, kosher dill, dill chip, dill spear, bread butter chip, pickle chip,
@@ -1733,9 +1735,7 @@ families:
       - category: Canned meat and pate
         keywords: beef, chicken, liver, meat
       - category: Cream cheese and spreads
-        keywords: cream cheese
-      - category: Cream cheese and spreads
-        keywords: cheese, cheddar, pimento
+        keywords: cream cheese, cheese, cheddar, pimento
       - category: Nut and seed butters
         keywords: peanut, almond butter, cashew butter, sunflower seed, nut butter
       - category: Chocolate and cookie spreads
@@ -1766,13 +1766,8 @@ families:
       goose fat, manteca
     rules:
       - category: Cooking oils and fats
-  - flavors: oil
+  - flavors: oil, olive oil
     rules:
-      - category: Cooking oils and fats
-        keywords: spray
-      - category: Cooking oils and fats
-        flavors: olive oil
-        keywords: olive
       - category: Cooking oils and fats
   - flavors: butter
     rules:
@@ -1786,9 +1781,8 @@ families:
         keywords: agave
       - category: Syrup and molasses
         nouns: molasses, treacle
-        keywords: corn syrup, golden syrup, rice syrup, cane syrup, glucose, sorghum
-      - category: Syrup and molasses
-        keywords: maple, pancake, waffle, butter, original, table, breakfast, buttery, lite
+        keywords: corn syrup, golden syrup, rice syrup, cane syrup, glucose, sorghum, maple,
+          pancake, waffle, butter, original, table, breakfast, buttery, lite
       - category: Dessert sauces and syrups
   - nouns: agave nectar, honeycomb
     flavors: honey, agave
@@ -1807,14 +1801,12 @@ families:
       - category: Sugar
 
   # Baking and seasonings
-  - nouns: flour, semolina, atta, almond meal
+  - nouns: flour, semolina, atta, almond meal, cornmeal, corn meal, starch, cornstarch, masa,
+      cornflour, arrowroot
     rules:
-      - category: Coconut and nut flours
+      - category: Nut flours and powders
         keywords: almond, coconut, hazelnut, flax, flaxseed, cashew, peanut, soy, nut, seed, walnut,
           lupin
-      - category: Flour and cornmeal
-        nouns: cornmeal, corn meal, starch, cornstarch, masa, cornflour, arrowroot
-        keywords: corn, tapioca
       - category: Flour and cornmeal
   - nouns: breadcrumb, crumbs, panko, breading, breader, fish fry, matzo meal, cracker meal,
       seasoned coating
@@ -1832,9 +1824,9 @@ families:
         keywords: cookie, chocolate chip
       - category: Sweet rolls and pastries
         keywords: cinnamon, scone, danish
-      - category: Biscuits and croissants
+      - category: Biscuits and cornbread
         keywords: biscuit
-      - category: Biscuits and croissants
+      - category: Croissants
         keywords: croissant, crescent
       - category: Buns and rolls
         keywords: roll dough, bread dough, dinner roll
@@ -1851,7 +1843,8 @@ families:
     rules:
       - category: Frosting
   - nouns: sprinkles, decoration, decor, jimmies, sugar pearls, cake topper, cupcake topper,
-      decorating kit, sprinkle mix, candy eyeballs, edible glitter, decorating gel, writing gel
+      decorating kit, cookie kit, house kit, sprinkle mix, candy eyeballs, edible glitter,
+      decorating gel, writing gel
     flavors: nonpareil
     rules:
       - category: Sprinkles and decorations
@@ -1918,15 +1911,13 @@ families:
     rules:
       - category: Fries and hash browns
       - category: Puffed snacks
-  - flavors: potato, russet, mash, salad potato
+  - flavors: potato, russet, mash, salad potato, sweet potato, yam
     rules:
       - category: Fries and hash browns
         keywords: fried, fries, hash, crinkle, shoestring, wedge, shredded, steak cut, straight cut,
           crispy
       - category: Potato and vegetable sides
         keywords: mashed, mash, gratin, scalloped, twice baked, stuffed
-      - category: Potatoes and squash
-        flavors: sweet potato, yam
       - category: Potatoes and squash
       - category: Potato and vegetable sides
       - category: Instant potatoes
@@ -1940,9 +1931,9 @@ families:
       - category: Tomatoes
       - category: Dried tomatoes and vegetables
         keywords: roasted, marinated, oil
-  - unless: diced tomatoes
-    flavors: pepper, jalapeno, pepperoncini, peperoncini, pimiento, pimento, chile, green chili,
+  - flavors: pepper, jalapeno, pepperoncini, peperoncini, pimiento, pimento, chile, green chili,
       chipotle, chilli
+    unless: diced tomatoes
     rules:
       - category: Herbs and spices
         keywords: pod, ground, dried, ancho, guajillo, arbol
@@ -1980,9 +1971,9 @@ families:
       - category: Other vegetables
         flavors: okra, cabbage, celery, cucumber, eggplant, radish, turnip, parsnip, rutabaga,
           bamboo, sprout, water chestnut, baby corn, yuca, cassava, leek, jicama, nopalitos,
-          bok choy, pak choi, plantain, bean sprout, rhubarb, tomatillo
+          bok choy, pak choi, plantain, bean sprout, rhubarb, tomatillo, hominy
       - category: Corn
-        flavors: corn, sweetcorn, hominy
+        flavors: corn, sweetcorn
       - category: Peas
         flavors: pea, edamame, petit pois, soybean
       - category: Carrots and beets
@@ -2011,12 +2002,13 @@ families:
   - nouns: coconut flakes
     flavors: coconut
     rules:
-      - category: Coconut and nut flours
+      - category: Shredded coconut
   - nouns: fruit cocktail, fruit cup, fruit bowl, fruit mix
     flavors: fruit, apple, apricot, banana, berry, blackberry, blueberry, cherry, cranberry,
       currant, date, fig, grape, grapefruit, kiwi, mandarin, mango, melon, cantaloupe, watermelon,
       orange, papaya, peach, pear, pineapple, plum, prune, raisin, sultana, raspberry, strawberry,
       pomegranate, lychee, guava, jackfruit, acai, goji, mulberry, clementine, nectarine, tangerine
+    unless: ready to drink, powder
     rules:
       - category: Coated nuts, fruit and pretzels
         keywords: *coatings
@@ -2031,8 +2023,6 @@ families:
       - category: Canned fruit
         keywords: canned, syrup, juice, cocktail, cup, in water, tinned
       - category: Fresh and frozen fruit
-        keywords: frozen
-      - category: Fresh and frozen fruit
       - category: Dried fruit
   - nouns: baby food, toddler food, baby meal, teether, teething wafer
     rules:
@@ -2040,15 +2030,15 @@ families:
       - category: Baby snacks and cereal
 
 # USDA categories and Open Food Facts tags, separated by "|". One that is not listed here is read
-# like a product name: "en:potato-crisps" and "Frozen Fruit" need no entry.
+# like a product name: "en:potato-crisps" and "Frozen Fruit" need no entry. An entry also covers its
+# qualified forms, such as "Cheese - Block" and "Biscuits/Cookies (Shelf Stable)".
 #   groups    The groups that its products usually belong to. Their nouns are tried first.
 #   noun      The head noun to assume when the name has none. A catch-all or mixed source has none.
 #   keywords  Terms that it implies for every product.
 #   trusted   Its products are often named after other foods ("Cookie Crisp"), so `noun` outranks
 #             a head noun of another group.
 sources:
-  - names: Other Snacks | Snacks | Snack Foods - Other |
-      Chips/Crisps/Snack Mixes - Natural/Extruded (Shelf Stable)
+  - names: Other Snacks | Snacks | Snack Foods | Chips/Crisps/Snack Mixes
     groups: [Snacks, Crackers, Nuts and seeds, Bars]
     noun: snack
     keywords: snack
@@ -2060,7 +2050,7 @@ sources:
       Fruit/Nuts/Seeds Combination
     groups: [Nuts and seeds, Snacks]
     keywords: nut
-  - names: Wholesome Snacks | Fruit - Prepared/Processed | Fruit - Prepared/Processed (Shelf Stable)
+  - names: Wholesome Snacks | Fruit - Prepared/Processed
     groups: [Fruit, Snacks]
   - names: Lunch Snacks & Combinations
     noun: snack pack
@@ -2079,8 +2069,7 @@ sources:
   - names: Cheese | Cheese/Cheese Substitutes
     groups: [Cheese]
     noun: cheese
-  - names: Ice Cream & Frozen Yogurt | Ice Cream/Ice Novelties (Shelf Stable) |
-      en:ice-creams-and-sorbets
+  - names: Ice Cream & Frozen Yogurt | Ice Cream/Ice Novelties | en:ice-creams-and-sorbets
     groups: [Frozen desserts]
     noun: ice cream
     keywords: frozen
@@ -2090,7 +2079,7 @@ sources:
   - names: Cookies & Biscuits
     groups: [Cookies, Crackers]
     noun: cookie
-  - names: Biscuits/Cookies | Biscuits/Cookies (Shelf Stable)
+  - names: Biscuits/Cookies
     groups: [Cookies, Crackers, Snacks]
   - names: Crackers & Biscotti | Flavored Snack Crackers | en:crackers-appetizers
     groups: [Crackers, Cookies]
@@ -2149,7 +2138,7 @@ sources:
       en:artificially-sweetened-beverages | en:unsweetened-beverages | en:plant-based-beverages |
       en:hot-beverages | en:non-alcoholic-beverages | en:instant-beverages
     groups: [Drinks, Coffee and tea, Milk]
-    noun: drink
+    keywords: ready to drink
   - names: Powdered Drinks
     groups: [Other]
     noun: mix
@@ -2222,7 +2211,7 @@ sources:
     noun: cereal
     keywords: cereal
     trusted: true
-  - names: Processed Cereal Products | Cereals Products - Ready to Eat (Shelf Stable)
+  - names: Processed Cereal Products | Cereals Products
     groups: [Cereal, Bars]
     noun: cereal
   - names: Dips & Salsa
