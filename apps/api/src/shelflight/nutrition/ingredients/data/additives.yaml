@@ -39,7 +39,7 @@
   terms: 124, ponceau, cochineal red a
 - code: E127
   name: Red 3
-  concern: The FDA revoked its approval in 2025 because high doses caused cancer in male rats.
+  concern: The FDA revoked it in 2025 over cancer in rats, by a mechanism it says humans lack.
   conflicting_diets: [natural]
   terms: >-
     127, erythrosine, red lake|dye|color? no|number? 3, red lake? no? 3 lake? and|,|/ no? 40,
@@ -67,12 +67,12 @@
     blue lake? no? 2 lake? and|,|/ no? 1
 - code: E143
   name: Green 3
-  concern: The EU does not permit this synthetic dye in food.
+  concern: A 2021 California review linked synthetic dyes to behavior problems in some children.
   conflicting_diets: [natural]
   terms: 143, fast green, green lake|dye|color? no|number? 3
 - code: E171
   name: Titanium dioxide
-  concern: The EU banned it in food in 2022 after EFSA could not rule out damage to DNA.
+  concern: EFSA said in 2021 that it could not rule out DNA damage and no longer deems it safe.
   conflicting_diets: [natural]
   terms: 171, titanium dioxide|oxide
 
@@ -84,7 +84,7 @@
   terms: 210|211|212|213, benzoate, benzoic acid
 - code: E216
   name: Propylparaben
-  concern: The EU withdrew it from food in 2006 after a study found hormone effects in young rats.
+  concern: The EU withdrew it after one study found reproductive effects in rats; others did not.
   conflicting_diets: [natural]
   terms: >-
     216|217, propylparaben, propyl paraben, propyl p? hydroxybenzoate, propyl and methyl paraben
@@ -111,17 +111,17 @@
   substitutes: mono thiamin thiamine
 - code: E310
   name: Propyl gallate
-  concern: EFSA set a daily limit in 2014, based on the effects of high doses in rats.
+  concern: EFSA set a daily limit in 2014 from a study in rats, with no concern at current uses.
   conflicting_diets: [natural]
   terms: 310, propyl gallate
 - code: E319
   name: TBHQ
-  concern: EFSA found in 2016 that children could exceed its daily limit at the maximum use levels.
+  concern: EFSA found that children could exceed its daily limit at permitted, not actual, levels.
   conflicting_diets: [natural]
   terms: 319, tbhq, butylhydroquinone, hydroquinone
 - code: E320
   name: BHA
-  concern: IARC rates it a possible carcinogen, based on studies in animals.
+  concern: IARC rates it a possible carcinogen, from rodent studies that may not apply to people.
   conflicting_diets: [natural]
   terms: 320, bha, hydroxyanisole, hydroxy anisole
 - code: E321

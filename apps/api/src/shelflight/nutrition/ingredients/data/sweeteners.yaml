@@ -8,7 +8,7 @@
   terms: 950, acesulfame, acesulphame, ace k
 - code: E951
   name: Aspartame
-  concern: IARC rated it a possible carcinogen in 2023; people with PKU must avoid it.
+  concern: IARC rates it a possible carcinogen on limited evidence; people with PKU must avoid it.
   conflicting_diets: [natural]
   terms: 951|962, aspartame, nutrasweet
 - code: E952
