@@ -10,6 +10,8 @@ from shelflight.nutrition.ingredients.allergens import detect_allergens
         ("Rice. Made on shared equipment with products that contain eggs.", "", "egg"),
         ("Rice. Made in a peanut-free facility that handles almonds.", "", "tree_nuts"),
         ("Rice. May not be suitable for people with a milk allergy.", "", "dairy"),
+        ("Rice. Not suitable for coeliacs.", "", "gluten"),
+        ("Rice. Made in a facility that processes soy milk and egg.", "", "soy dairy egg"),
         ("Rice. Allergens: milk. Traces: sesame.", "dairy", "sesame"),
     ],
 )
@@ -51,6 +53,7 @@ def test_optional_ingredient_is_contained(ingredients, expected):
     ("ingredients", "expected"),
     [
         ("SUGAR. CONTAINS SOY MILK WHEAT", "soy dairy gluten"),
+        ("Sugar. Allergy advice: soya milk egg", "soy dairy egg"),
         ("Sugar. Contains: almonds milk.", "tree_nuts dairy"),
     ],
 )
@@ -83,6 +86,7 @@ def test_negated_allergen_is_not_reported(ingredients):
         "Rice. Free from gluten and contains milk",
         "Rice. Contains milk and gluten free.",
         "Non-GMO milk",
+        "Rice. Additives: No Milk: Yes",
         "Vegan chocolate and milk",
     ],
 )
@@ -106,6 +110,8 @@ def test_free_that_starts_another_phrase_negates_nothing_before_it(ingredients, 
     "ingredients",
     [
         "Oats. Not gluten free.",
+        "Oats. Gluten free: no.",
+        "Virtually gluten free oats",
         "Oats (not certified gluten-free), honey",
         "Oats. This product isn’t gluten free.",
     ],

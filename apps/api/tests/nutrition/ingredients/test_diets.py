@@ -68,6 +68,19 @@ def test_term_of_uncertain_origin_needs_a_claim(ingredients):
     assert Diet.VEGETARIAN in derive_tags(ingredients, name="Vegetarian Snack")
 
 
+@pytest.mark.parametrize(
+    "ingredients", ["Cured with water, salt, sugar.", "Contains up to 20% solution of water, salt."]
+)
+def test_list_of_only_a_cure_or_brine_is_not_vegetarian(ingredients):
+    assert Diet.VEGETARIAN not in derive_tags(ingredients, name="BCN 16/18")
+
+
+@pytest.mark.parametrize("food", ["kimchi", "margarine", "waffle pieces"])
+def test_food_with_an_animal_product_in_some_recipes_needs_a_vegan_claim(food):
+    assert Diet.VEGAN not in derive_tags(f"Rice, {food}")
+    assert Diet.VEGAN in derive_tags(f"Rice, {food}", name="Vegan Snack")
+
+
 def test_vegan_claim_covers_vitamin_d3():
     assert Diet.VEGAN in derive_tags("Rice, vitamin D3", diet_claims=frozenset({Diet.VEGAN}))
 
@@ -95,6 +108,7 @@ def test_imitation_or_seasoning_of_meat_keeps_the_vegan_tag(name):
         "vanillin",
         "Yellow 5",
         "caramel color",
+        "color added",
         "sucralose",
         "potassium sorbate",
         "E211",
@@ -102,6 +116,10 @@ def test_imitation_or_seasoning_of_meat_keeps_the_vegan_tag(name):
 )
 def test_artificial_ingredient_prevents_the_natural_tag(ingredient):
     assert Diet.NATURAL not in derive_tags(f"Water, {ingredient}")
+
+
+def test_added_color_from_a_named_plant_keeps_the_natural_tag():
+    assert Diet.NATURAL in derive_tags("Rice, color added (annatto)")
 
 
 def test_negated_artificial_ingredients_keep_the_natural_tag():

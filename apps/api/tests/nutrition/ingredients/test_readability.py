@@ -52,6 +52,8 @@ def test_list_in_another_language_is_unreadable(ingredients):
         "Water. Contains 2% or less of:",
         "Sugar, rice, filling:",
         "Sugar, rice, co…",
+        "Sugar, cocoa and,",
+        "Sugar, rice. May also",
     ],
 )
 def test_truncated_list_is_unreadable(ingredients):
@@ -80,3 +82,18 @@ def test_unreadable_list_keeps_its_detected_allergens():
 
     assert not analysis.is_readable
     assert analysis.allergens == {"gluten", "dairy", "egg"}
+
+
+@pytest.mark.parametrize("ingredients", ["Emulsifier: sucrose esters", "Titanium dioxide, sugar."])
+def test_list_that_starts_with_a_minor_ingredient_is_unreadable(ingredients):
+    assert not detect_allergens(ingredients).is_readable
+
+
+@pytest.mark.parametrize("allergens", ["uts", "egg, nuts and ame"])
+def test_illegible_allergen_in_a_precaution_makes_a_list_unreadable(allergens):
+    assert not detect_allergens(f"Rice, sugar, salt. May contain {allergens}.").is_readable
+
+
+@pytest.mark.parametrize("hazard", ["unpopped kernels", "pips", "small bones"])
+def test_precaution_about_another_hazard_keeps_a_list_readable(hazard):
+    assert detect_allergens(f"Corn, salt. May contain {hazard}.").is_readable

@@ -46,7 +46,7 @@ def _add_split_stems(group: AllergenGroup) -> AllergenGroup:
 
 
 _INGREDIENT_MATCHER = TermMatcher(
-    [*map(_add_split_stems, ALLERGEN_GROUPS), *FOREIGN_ALLERGEN_GROUPS]
+    [*map(_add_split_stems, ALLERGEN_GROUPS), *FOREIGN_ALLERGEN_GROUPS, *SPELLING.misspelled_terms]
 )
 _NAME_MATCHER = TermMatcher([*ALLERGEN_GROUPS, AllergenGroup(terms=PRODUCT_NAMES.ignored_terms)])
 
@@ -82,6 +82,17 @@ def analyze_label_allergens(label: ProductLabel) -> AllergenAnalysis:
     )
     is_complete = all(_can_be_absent(group, label.ingredients) for group in unconfirmed_groups)
     return AllergenAnalysis(allergens, traces - allergens, detected.is_readable and is_complete)
+
+
+def find_possible_allergens(ingredients: str) -> frozenset[Allergen]:
+    """Return the allergens that only some recipes of an ingredient have, such as fish in kimchi."""
+    text = parse_text(ingredients)
+    return frozenset(
+        allergen
+        for start, _, group in _INGREDIENT_MATCHER.find_matches(text)
+        if start not in text.precautionary_indices
+        for allergen in group.trace_allergens
+    )
 
 
 def find_named_allergen_groups(label: ProductLabel) -> list[AllergenGroup]:

@@ -2,7 +2,11 @@
 
 from shelflight.nutrition.enums import Allergen, Diet
 from shelflight.nutrition.ingredients.additives import get_additive
-from shelflight.nutrition.ingredients.allergens import AllergenAnalysis, find_named_allergen_groups
+from shelflight.nutrition.ingredients.allergens import (
+    AllergenAnalysis,
+    find_named_allergen_groups,
+    find_possible_allergens,
+)
 from shelflight.nutrition.ingredients.parser import collect_claims, parse_text
 from shelflight.nutrition.ingredients.product_names import find_named_groups
 from shelflight.nutrition.ingredients.term_matcher import TermMatcher
@@ -45,7 +49,7 @@ def derive_diet_tags(
     for _, _, group in _INGREDIENT_MATCHER.find_matches(parse_text(label.ingredients)):
         conflicts |= group.conflicting_diets | (group.uncertain_diets - claimed_diets)
     if Diet.VEGETARIAN not in conflicts:
-        conflicts |= _collect_name_conflicts(label, analysis) - claimed_diets
+        conflicts |= _collect_uncertain_diets(label, analysis) - claimed_diets
     if Diet.VEGETARIAN in conflicts:
         conflicts.add(Diet.VEGAN)
     return tags + [diet for diet in _INGREDIENT_BASED_DIETS if diet not in conflicts]
@@ -61,12 +65,16 @@ def _collect_allergen_conflicts(allergens: frozenset[Allergen]) -> set[Diet]:
     return {diet for allergen, diet in _CONFLICTS_BY_ALLERGEN.items() if allergen in allergens}
 
 
-def _collect_name_conflicts(label: ProductLabel, analysis: AllergenAnalysis) -> set[Diet]:
-    """Cover lists that omit the main food: that of a ham often names only its cure."""
-    conflicts: set[Diet] = set()
-    for diet_group in find_named_groups(label, _NAME_MATCHER):
-        conflicts |= diet_group.conflicting_diets
+def _collect_uncertain_diets(label: ProductLabel, analysis: AllergenAnalysis) -> set[Diet]:
+    """Return the diets put in doubt by a food that is in the name or in only some recipes."""
+    diets = {
+        diet
+        for group in find_named_groups(label, _NAME_MATCHER)
+        for diet in group.conflicting_diets
+    }
+    # Both kinds of food give traces, so a product without traces needs no second search.
     if analysis.trace_allergens:
-        for allergen_group in find_named_allergen_groups(label):
-            conflicts |= _collect_allergen_conflicts(allergen_group.allergens)
-    return conflicts
+        diets |= _collect_allergen_conflicts(find_possible_allergens(label.ingredients))
+        for group in find_named_allergen_groups(label):
+            diets |= _collect_allergen_conflicts(group.allergens)
+    return diets

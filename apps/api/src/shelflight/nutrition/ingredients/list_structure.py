@@ -1,11 +1,15 @@
 """Navigation in a tokenized list. An item is the words between two delimiters."""
 
+from itertools import groupby
+
 from shelflight.nutrition.ingredients.words import (
     CLOSING_BRACKET,
     COLON,
+    COMMA,
     DELIMITERS,
     OPENING_BRACKET,
     PERIOD,
+    SEMICOLON,
     Words,
 )
 
@@ -23,6 +27,12 @@ def find_item_range(words: Words, index: int, delimiters: frozenset[str] = DELIM
     while end < len(words) and words[end] not in delimiters:
         end += 1
     return range(start, end)
+
+
+def split_list(words: Words) -> list[Words]:
+    """Return the runs of words between commas and semicolons."""
+    runs = groupby(words, lambda word: word in (COMMA, SEMICOLON))
+    return [tuple(run) for is_separator, run in runs if not is_separator]
 
 
 def skip_words(words: Words, start: int, skipped_words: frozenset[str]) -> int:

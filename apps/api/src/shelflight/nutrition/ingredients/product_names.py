@@ -3,7 +3,7 @@
 from shelflight.nutrition.ingredients.list_structure import find_item_range, get_word
 from shelflight.nutrition.ingredients.parser import collect_claims, parse_text
 from shelflight.nutrition.ingredients.term_matcher import GroupT, TermMatcher, find_base_indices
-from shelflight.nutrition.ingredients.term_tables import PRODUCT_NAMES, TermGroup
+from shelflight.nutrition.ingredients.term_tables import PRODUCT_NAMES, STATEMENTS, TermGroup
 from shelflight.nutrition.ingredients.words import DELIMITERS, Words
 from shelflight.nutrition.label import ProductLabel
 
@@ -19,9 +19,7 @@ def find_named_groups(label: ProductLabel, matcher: TermMatcher[GroupT]) -> list
         group
         for _, end, group in matcher.find_matches(name)
         if _is_content(name.words, end - 1, group)
-        and group.cancelling_claims.isdisjoint(
-            collect_claims(label.name, label.brand, label.ingredients)
-        )
+        and not (group.cancelling_claims and _has_cancelling_claim(label, group))
         and not (group.bases and _has_substitute_base(label.ingredients, group))
     ]
 
@@ -44,10 +42,15 @@ def _is_content(words: Words, index: int, group: TermGroup) -> bool:
     return is_head_noun and PRODUCT_NAMES.flavored_foods.isdisjoint(words[: phrase.start])
 
 
+def _has_cancelling_claim(label: ProductLabel, group: TermGroup) -> bool:
+    claims = collect_claims(label.name, label.brand, label.ingredients)
+    return not group.cancelling_claims.isdisjoint(claims)
+
+
 def _has_substitute_base(ingredients: str, group: TermGroup) -> bool:
     """Tell whether the list explains a wheat food without wheat: "rice flour", "corn, oil"."""
     words = parse_text(ingredients).words
     return any(
-        index < _LEADING_WORD_COUNT or get_word(words, index + 1) in PRODUCT_NAMES.base_words
+        index < _LEADING_WORD_COUNT or get_word(words, index + 1) in STATEMENTS.base_words
         for index in find_base_indices(words, group)
     )

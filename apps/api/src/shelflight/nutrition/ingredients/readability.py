@@ -7,6 +7,7 @@ from shelflight.nutrition.ingredients.list_structure import (
 )
 from shelflight.nutrition.ingredients.parser import ParsedText, parse_text
 from shelflight.nutrition.ingredients.spelling import ENGLISH_WORDS, FOOD_WORDS, FOREIGN_WORDS
+from shelflight.nutrition.ingredients.term_tables import STATEMENTS
 from shelflight.nutrition.ingredients.words import COLON, COMMA, PERIOD, Words
 
 _MAX_UNKNOWN_SHARE = 0.25
@@ -15,7 +16,7 @@ _MAX_FOREIGN_SHARE = 0.1
 _MIN_WORD_LENGTH = 3
 # In words and delimiters: a single food with its brine or preservatives.
 _MAX_SHORT_LIST_LENGTH = 20
-_CONTINUATION_WORDS = frozenset({"and", "or", "of", "with", "contain", "than", "following"})
+_KNOWN_WORDS = ENGLISH_WORDS | FOREIGN_WORDS
 
 
 def is_readable_list(ingredients: str) -> bool:
@@ -24,6 +25,8 @@ def is_readable_list(ingredients: str) -> bool:
         _has_food_word(text)
         and _is_english(text.words)
         and not _has_unknown_main_ingredient(text.words)
+        and not _has_illegible_precaution(text)
+        and text.words[0] not in STATEMENTS.minor_ingredient_words
         and not _is_truncated(text.words)
         and not ingredients.rstrip().endswith(("...", "…"))
     )
@@ -67,6 +70,18 @@ def _has_unknown_main_ingredient(words: Words) -> bool:
     )
 
 
+def _has_illegible_precaution(text: ParsedText) -> bool:
+    """Reject an unknown word where a precaution names an allergen: "may contain nuts and ame"."""
+    words = text.words
+    return any(
+        words[index].isalpha()
+        and words[index] not in _KNOWN_WORDS
+        and words[index - 1] in STATEMENTS.continuation_words
+        and (words[index - 1] == "contain" or index - 1 in text.allergen_list_indices)
+        for index in text.precautionary_indices
+    )
+
+
 def _is_full_word(word: str) -> bool:
     return len(word) >= _MIN_WORD_LENGTH and word.isalpha()
 
@@ -74,9 +89,9 @@ def _is_full_word(word: str) -> bool:
 def _is_truncated(words: Words) -> bool:
     if words[-1] == PERIOD:
         return False
-    return (
-        words[-1] in _CONTINUATION_WORDS
-        # A colon after a complete list belongs to a heading such as "Allergy advice:".
-        or (words[-1] == COLON and (PERIOD not in words or words[-2] in _CONTINUATION_WORDS))
-        or bool(find_open_brackets(words, len(words)))
-    )
+    # A final comma alone is no sign of a cut: many sources have it in place of the final period.
+    last_word = words[-2] if words[-1] in (COMMA, COLON) else words[-1]
+    # A colon after a complete list belongs to a heading such as "Allergy advice:".
+    has_open_colon = words[-1] == COLON and PERIOD not in words
+    has_open_bracket = bool(find_open_brackets(words, len(words)))
+    return last_word in STATEMENTS.continuation_words or has_open_colon or has_open_bracket

@@ -23,10 +23,17 @@ _MIN_CORRECTION_LENGTH = 5
 _MAX_CORRECTION_LENGTH = 40
 _MIN_PART_LENGTH = 3
 _MAX_PART_COUNT = 3
+# Characters that text recognition confuses, each mapped to one representative.
+_CONFUSABLE_CHARACTERS = str.maketrans("1l0345q", "iioeasg")
 
 
 def _collect_words(groups: Iterable[TermGroup]) -> frozenset[str]:
     return frozenset(word for group in groups for word in chain(group.substitutes, *group.terms))
+
+
+def _fold_confusables(word: str) -> str:
+    """Return a key that `word` shares with its scanning errors: "milk", "m1lk" and "rnilk"."""
+    return word.replace("rn", "m").replace("vv", "w").translate(_CONFUSABLE_CHARACTERS)
 
 
 _ALLERGEN_WORDS = _collect_words(ALLERGEN_GROUPS)
@@ -49,7 +56,19 @@ _TERM_WORDS_BY_FORM = {
     if len(word) >= _MIN_CORRECTED_TERM_LENGTH or word in SPELLING.corrected_short_terms
     for form in (word, f"{word}s")
 }
+_COMMON_TERMS_BY_FOLDED_FORM = {
+    _fold_confusables(form): form
+    for word in SPELLING.stems | SPELLING.corrected_short_terms | STATEMENTS.allergen_list_words
+    for form in (word, f"{word}s")
+    if word in _TERM_WORDS and len(word) >= _MIN_PART_LENGTH
+}
 _STEMS = sorted(SPELLING.stems)
+
+
+def restore_letters(token: str) -> str:
+    """Replace digits that were scanned for the letters of a term. The length does not change."""
+    term = _COMMON_TERMS_BY_FOLDED_FORM.get(_fold_confusables(token.lower()), token)
+    return term if len(term) == len(token) else token
 
 
 def correct_word(word: str) -> Words:
@@ -58,23 +77,37 @@ def correct_word(word: str) -> Words:
         return (word,)
     if word in _CORRECTIONS:
         return (_CORRECTIONS[word],)
+    if term := _COMMON_TERMS_BY_FOLDED_FORM.get(_fold_confusables(word)):
+        return (normalize_word(term),)
     if _MIN_CORRECTION_LENGTH <= len(word) <= _MAX_CORRECTION_LENGTH:
-        correction = _find_similar_term(word) or _split_compound(word, _MAX_PART_COUNT)
-        if correction:
-            return correction
-    # The unknown word stays between its stems, so that they cannot qualify one another.
-    return (word, *chain.from_iterable((stem, word) for stem in _STEMS if stem in word))
+        if term := _find_similar_term(word):
+            return (term,)
+        if parts := _split_compound(word, _MAX_PART_COUNT):
+            return parts
+    return _extract_stems(word)
 
 
-def _find_similar_term(word: str) -> Words:
+def _extract_stems(word: str) -> Words:
+    """Return the unknown `word` and the stems inside it.
+
+    `word` is repeated after each stem, so that a stem and its neighbor cannot form a look-alike.
+    """
+    words = [word]
+    for stem in _STEMS:
+        if stem in word:
+            words += [stem, word]
+    return tuple(words)
+
+
+def _find_similar_term(word: str) -> str | None:
     """Return the term word within one edit of `word`, if any. Allergen words take precedence."""
-    forms = _TERM_WORDS_BY_FORM.keys() & _list_edits(word)
-    candidates = sorted(
-        (_TERM_WORDS_BY_FORM[form] for form in forms),
+    terms = [_TERM_WORDS_BY_FORM[form] for form in _TERM_WORDS_BY_FORM.keys() & _list_edits(word)]
+    return min(
+        # An edit of the first letter usually gives an unrelated word: "custard" and "mustard".
+        (term for term in terms if term[0] == word[0] or term in SPELLING.stems),
         key=lambda term: (term not in SPELLING.stems, term not in _ALLERGEN_WORDS, term),
+        default=None,
     )
-    # An edit of the first letter usually gives an unrelated word: "custard" and "mustard".
-    return tuple(term for term in candidates if term[0] == word[0] or term in SPELLING.stems)[:1]
 
 
 def _list_edits(word: str) -> list[str]:

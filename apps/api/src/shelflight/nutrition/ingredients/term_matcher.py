@@ -8,11 +8,12 @@ from shelflight.nutrition.ingredients.list_structure import (
     find_open_brackets,
     get_sub_ingredients,
     get_word,
+    split_list,
 )
 from shelflight.nutrition.ingredients.parser import ParsedText
 from shelflight.nutrition.ingredients.phrase_matcher import PhraseMatcher
 from shelflight.nutrition.ingredients.term_tables import STATEMENTS, Claim, TermGroup
-from shelflight.nutrition.ingredients.words import COMMA, DELIMITERS, OPENING_BRACKET, PERIOD, Words
+from shelflight.nutrition.ingredients.words import DELIMITERS, OPENING_BRACKET, PERIOD, Words
 
 GroupT = TypeVar("GroupT", bound=TermGroup)
 
@@ -21,6 +22,8 @@ _INGREDIENT_DELIMITERS = DELIMITERS | {"and", "or", "with", "in", "on", "contain
 # The words allowed between a term and its sub-ingredients: "cookie dough pieces 5% (...)". A later
 # bracket belongs to another ingredient of a list that lacks commas.
 _MAX_BRACKET_DISTANCE = 3
+# A single item in brackets names a source or a flavor, not a recipe: "cake (banana)".
+_MIN_RECIPE_ITEM_COUNT = 2
 
 
 class TermMatcher(Generic[GroupT]):
@@ -59,18 +62,47 @@ def _follows_substitute(text: ParsedText, start: int, group: TermGroup) -> bool:
     return get_word(text.words, start - 1) in group.substitutes and not is_listed
 
 
-def _has_sub_ingredients(text: ParsedText, end: int, group: TermGroup) -> bool:
-    item_end = find_item_range(text.words, end - 1, _INGREDIENT_DELIMITERS).stop
-    if item_end - end > _MAX_BRACKET_DISTANCE:
+def _find_sub_ingredients(text: ParsedText, term_end: int) -> Words:
+    """Return the words of the list that follows a term, without its precautions."""
+    item_end = find_item_range(text.words, term_end - 1, _INGREDIENT_DELIMITERS).stop
+    if item_end - term_end > _MAX_BRACKET_DISTANCE:
+        return ()
+    words = get_sub_ingredients(text.words, item_end)
+    if not text.precautionary_indices:
+        return words
+    indexed_words = enumerate(words, item_end + 1)
+    return tuple(word for index, word in indexed_words if index not in text.precautionary_indices)
+
+
+def _has_sub_ingredients(text: ParsedText, term_end: int, group: TermGroup) -> bool:
+    sub_ingredients = _find_sub_ingredients(text, term_end)
+    if not sub_ingredients:
         return False
-    sub_ingredients = tuple(
-        word
-        for index, word in enumerate(get_sub_ingredients(text.words, item_end), item_end + 1)
-        if index not in text.precautionary_indices
-    )
     if group.bases:
-        return bool(find_base_indices(sub_ingredients, group))
-    return not (group.substitutes or {COMMA}).isdisjoint(sub_ingredients)
+        return _has_other_base(sub_ingredients, group)
+    if group.substitutes:
+        return not group.substitutes.isdisjoint(sub_ingredients)
+    return _is_recipe(sub_ingredients)
+
+
+def _has_other_base(sub_ingredients: Words, group: TermGroup) -> bool:
+    """Accept "pasta (rice)", "bread (rice flour)" and "bread (rice, water)"."""
+    return any(
+        sub_ingredients[index] in group.substitutes
+        or get_word(sub_ingredients, index + 1) in STATEMENTS.base_words
+        or _is_recipe(sub_ingredients)
+        for index in find_base_indices(sub_ingredients, group)
+        # An addition does not replace the wheat: "flour (with soy)".
+        if "with" not in (sub_ingredients[0], get_word(sub_ingredients, index - 1))
+    )
+
+
+def _is_recipe(words: Words) -> bool:
+    """Tell whether `words` list ingredients, unlike the description "pasteurised, 20%"."""
+    items = [
+        item for item in split_list(words) if not STATEMENTS.descriptive_words.issuperset(item)
+    ]
+    return len(items) >= _MIN_RECIPE_ITEM_COUNT
 
 
 def _has_cancelling_claim(text: ParsedText, term_index: int, group: TermGroup) -> bool:

@@ -85,6 +85,10 @@ class StatementTable:
     negation_modifiers: WordSet
     inverting_words: WordSet
     non_base_words: WordSet
+    base_words: WordSet
+    descriptive_words: WordSet
+    minor_ingredient_words: WordSet
+    continuation_words: WordSet
 
 
 @dataclass(frozen=True)
@@ -94,7 +98,6 @@ class ProductNameTable:
     form_words: WordSet
     flavored_foods: WordSet
     flavoring_words: WordSet
-    base_words: WordSet
 
 
 @dataclass(frozen=True)
@@ -102,6 +105,7 @@ class SpellingTable:
     stems: WordSet
     corrected_short_terms: WordSet
     misspellings: dict[str, WordSet]
+    misspelled_terms: list[AllergenGroup]
     mention_suffixes: WordSet
 
 
@@ -115,6 +119,7 @@ class Vocabulary:
 ALLERGEN_GROUPS = [
     *load_data_file(__package__, "allergens.yaml", list[AllergenGroup]),
     *load_data_file(__package__, "composite_foods.yaml", list[AllergenGroup]),
+    *load_data_file(__package__, "possible_allergens.yaml", list[AllergenGroup]),
 ]
 FOREIGN_ALLERGEN_GROUPS = load_data_file(__package__, "foreign_allergens.yaml", list[AllergenGroup])
 ADDITIVES = [

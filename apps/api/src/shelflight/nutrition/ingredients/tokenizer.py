@@ -4,7 +4,7 @@ import re
 from functools import lru_cache
 from itertools import chain
 
-from shelflight.nutrition.ingredients.spelling import correct_word
+from shelflight.nutrition.ingredients.spelling import correct_word, restore_letters
 from shelflight.nutrition.ingredients.words import COMMA, Words, normalize_word
 
 # The only group captures a token. The alternatives after it consume text that has no meaning.
@@ -28,10 +28,12 @@ _TOKEN_PATTERN = re.compile(
     """,
     re.VERBOSE,
 )
+_DIGIT_BEFORE_LETTER_PATTERN = re.compile(r"[0-9][A-Za-z]")
+_ALPHANUMERIC_WORD_PATTERN = re.compile(r"(?<![A-Za-z0-9])[A-Za-z]*(?:[0-9]{1,2}[A-Za-z]+)+")
 
 
 def tokenize_text(text: str) -> Words:
-    tokens = _TOKEN_PATTERN.findall(_delimit_lines(text))
+    tokens = _TOKEN_PATTERN.findall(_repair_text(text))
     return tuple(chain.from_iterable(map(_convert_token, tokens)))
 
 
@@ -42,14 +44,19 @@ def find_word_spans(text: str) -> list[tuple[int, int]]:
     """
     return [
         match.span(1)
-        for match in _TOKEN_PATTERN.finditer(_delimit_lines(text))
+        for match in _TOKEN_PATTERN.finditer(_repair_text(text))
         for _ in _convert_token(match[1] or "")
     ]
 
 
-def _delimit_lines(text: str) -> str:
-    """Treat a text without commas as one ingredient a line. The length does not change."""
-    return text if COMMA in text else text.replace("\n", COMMA)
+def _repair_text(text: str) -> str:
+    """Restore missing commas and misread letters ("m1lk"). The length does not change."""
+    if COMMA not in text:
+        text = text.replace("\n", COMMA).replace("  ", f"{COMMA} ")
+    # This search is much faster than the substitution, which few texts need.
+    if _DIGIT_BEFORE_LETTER_PATTERN.search(text):
+        text = _ALPHANUMERIC_WORD_PATTERN.sub(lambda match: restore_letters(match[0]), text)
+    return text
 
 
 @lru_cache(maxsize=65_536)

@@ -15,25 +15,33 @@
     scallop squash, salmon berry, water kefir, kefir water, kefir lime, caviar lentil,
     rice cake|cracker, king oyster, sea spaghetti, donut|doughnut peach, wafer thin, anti cake,
     pasta|pizza|spaghetti sauce, wholemeal basmati? rice, malt scotch? whisky|whiskey,
-    romano pepper|bean
+    romano pepper|bean, creamed coconut|corn|honey|tomato, pancake|waffle syrup, waffle cut|fry,
+    confectioner corn flake
 
 # Gluten
 - allergens: [gluten]
   terms: >-
     wheat, wholewheat, barley, rye, spelt, triticale, kamut, khorasan, einkorn, emmer, farro, durum,
     freekeh, frikeh, bulgur, bulgar, bulghur, burghul, seitan, atta, maida, sooji, suji, triticum,
-    hordeum, secale, tritordeum, gliadin, graham flour, brewer yeast, spent grain, malted milk
+    hordeum, secale, tritordeum, gliadin, graham flour, brewer yeast, spent grain, malted milk,
+    rava, dalia, maftoul, moghrabieh, ptitim, farfel, kataifi, kadayif, trahana, tarhana, poori,
+    hardtack, zwieback, kunafa, shaoxing, tianmianjiang
 - allergens: [gluten]
-  terms: gluten, malt, malted extract|syrup|flour|grain, semolina, farina
+  terms: gluten, malt, malted extract|syrup|flour|grain|cereal|vinegar, semolina, farina
   substitutes: corn maize rice sorghum millet buckwheat tapioca potato
 - allergens: [gluten]
-  terms: oat, oatmeal, avena
+  terms: oat, oaten, oatmeal, avena
   cancelling_claims: [gluten_free]
   inherits_claims: true
 # Cereal grass has no gluten, but its harvest can include grains.
 - trace_allergens: [gluten]
   terms: wheat|barley|oat grass
   cancelling_claims: [gluten_free]
+# A precaution that does not name gluten.
+- trace_allergens: [gluten]
+  terms: >-
+    not suitable|safe|recommended for people|those? with? coeliac|celiac,
+    unsuitable for people|those? with? coeliac|celiac
 
 # Dairy
 - allergens: [dairy]
@@ -41,7 +49,8 @@
     dairy, whey, casein, caseinate, lactose, lactalbumin, lactoglobulin, lactoferrin,
     lactoperoxidase, lactoserum, lactulose, colostrum, milkfat, butterfat, buttermilk, butter milk,
     milk chocolate|fat|protein, malted milk, galactooligosaccharide, galacto oligosaccharide,
-    recaldent, khoa, khoya, malai, dahi, cocoa|cacao|peanut butter milk
+    recaldent, khoa, khoya, malai, dahi, cocoa|cacao|peanut butter milk, mawa, chhena, kashk,
+    schmand, trahana, tarhana, nfdm, wpc, simplesse, velveeta, chaas, formaggi, rabri, shrikhand
 - allergens: [dairy]
   terms: milk, milk yogurt|yoghurt|kefir|creamer
   substitutes: >-
@@ -56,11 +65,11 @@
     apple
   cancelling_claims: [dairy_free, vegan]
 - allergens: [dairy]
-  terms: cream, creme fraiche, crema, cream cheese
+  terms: cream, creme fraiche, crema
   substitutes: coconut cashew soy soya oat balsamic
   cancelling_claims: [dairy_free, vegan]
 - allergens: [dairy]
-  terms: cheese, curd, yogurt, yoghurt, yogourt, kefir
+  terms: cheese, cream cheese, sour cream, curd, yogurt, yoghurt, yogourt, kefir
   substitutes: soy soya soybean cashew
   cancelling_claims: [dairy_free, vegan]
 - allergens: [dairy]
@@ -77,7 +86,7 @@
     reggiano, reggianito, pecorino, provolone, raclette, reblochon, regato, ricotta, robiola,
     romano, roquefort, scamorza, stilton, stracchino, stracciatella, taleggio, tilsit, twarog,
     brunost, brillat savarin, butterkase, coulommiers, cuajada, kajmak, kaymak, mozz, ovoline,
-    piave, tomme, tvorog, vacherin, wensleydale
+    piave, tomme, tvorog, vacherin, wensleydale, anthotyros
   cancelling_claims: [dairy_free, vegan]
 
 # Peanuts
@@ -89,6 +98,7 @@
   terms: >-
     nut, ground nut, nutmeat, almond, cashew, chestnut, cobnut, filbert, hazelnut, macadamia, pecan,
     pistachio, walnut, pignoli, pignolia, pinon, marcona, gianduja, gianduia, nutella, chironji,
+    kaju, badam, pista, nocciola, marron glace, candlenut, whole|chopped|chocolate brazil,
     pine kernel, pine seed, prunus dulcis|amygdalus, anacardium, corylus, juglans,
     tree|brazil|pine|pili|hickory|beech|ginkgo|cedar|baru|hazel nut,
     almond|cashew|filbert|macadamia|pecan|pistachio|pignoli|pinon nut,
@@ -103,7 +113,8 @@
 - allergens: [soy]
   terms: >-
     soy, soya, soybean, soy|soya sauce|nut, shoyu, tamari, teriyaki, hoisin, edamame, mukimame,
-    tofu, bean curd, natto, okara, yuba, kinako, doenjang, douchi, glycine max, tvp, e 426
+    tofu, bean curd, natto, okara, yuba, kinako, doenjang, douchi, glycine max, tvp, e 426,
+    aburaage, chunjang
 - allergens: [soy]
   terms: miso, tempeh
   substitutes: chickpea
@@ -113,7 +124,7 @@
 - allergens: [egg]
   terms: >-
     egg, yolk, albumen, albumin, ovalbumin, ovomucoid, ovomucin, ovoglobulin, ovotransferrin,
-    ovovitellin, vitellin, livetin, lysozyme, e 1105, egg noodle|pasta
+    ovovitellin, vitellin, livetin, lysozyme, e 1105, egg noodle|pasta, albuminate, simplesse
 
 # Fish
 - allergens: [fish]
@@ -130,7 +141,9 @@
     tongol, trout, tuna, turbot, unagi, wahoo, walleye, whitebait, whiting, yellowfin, yellowtail,
     zander, bluegill, cusk, opah, rollmop, threadfin, warehou, bagoong, bacalao, bottarga, garum,
     clupea, engraulis, gadus, katsuwonus, merluccius, oncorhynchus, salmo, sardina, scomber,
-    theragra, thunnus
+    theragra, thunnus, bloater, brill, finnan, huss, megrim, pouting, tarpon,
+    bombay duck, boquerones, colatura, ikan, kamaboko, kanikama, mentaiko, prahok,
+    marine collagen|oil, aekjeot, chikuwa, gefilte, narutomaki, niboshi
 
 # Shellfish: crustaceans and molluscs
 - allergens: [shellfish]
@@ -140,7 +153,7 @@
     terasi, mollusc, mollusk, abalone, calamari, clam, cockle, conch, cuttlefish, escargot, geoduck,
     limpet, mussel, octopus, oyster, periwinkle, quahog, scallop, scungilli, snail, squid, whelk,
     winkle, imitation crab|lobster, crab stick, chitosan, litopenaeus, mytilus, nephrops, pandalus,
-    penaeus
+    penaeus, ebi, gamba, moule, pulpo, vongole, saeujeot
 
 # Sesame
 - allergens: [sesame]

@@ -1,8 +1,8 @@
 # Foods whose usual recipe has an allergen, in the format of allergens.yaml. They count only where
-# the label does not list their sub-ingredients. `trace_allergens` is what only some recipes have.
+# the label does not list their sub-ingredients.
 
 - allergens: [gluten]
-  terms: flour, bran, wholemeal, crumb, dough, sourdough
+  terms: flour, bran, wholemeal
   # Oats have their own rule.
   substitutes: &gluten_free_bases >-
     rice corn maize masa cornmeal cornflour cornstarch polenta oat oatmeal buckwheat millet sorghum
@@ -16,13 +16,19 @@
   cancelling_claims: [gluten_free]
   is_composite: true
 - allergens: [gluten]
+  terms: crumb, dough, sourdough
+  substitutes: rice corn maize masa oat buckwheat millet sorghum quinoa teff cassava chickpea
+  bases: *gluten_free_bases
+  cancelling_claims: [gluten_free]
+  is_composite: true
+- allergens: [gluten]
   terms: >-
     tortilla, couscous, cous cous, pasta, noodle, egg noodle|pasta, bucatini, campanelle, capellini,
     casarecce, cavatappi, cavatelli, conchiglie, ditalini, farfalle, fettuccine, fettuccini, fideo,
     fregola, fusilli, gemelli, linguine, linguini, macaroni, mostaccioli, orecchiette, orzo,
     paccheri, pappardelle, penne, radiatore, rigatoni, rotelle, rotini, spaghetti, spaghettini,
     strozzapreti, tagliatelle, tortiglioni, vermicelli, ziti, ramen, vermicelli|ramen noodle,
-    fusilli|penne|rotini|spaghetti|macaroni pasta
+    fresh|fusilli|penne|rotini|spaghetti|macaroni pasta
   substitutes: >-
     rice corn maize cassava chickpea lentil mung edamame konjac shirataki kelp glass zucchini
   bases: *gluten_free_bases
@@ -40,14 +46,19 @@
     doughnut, gingerbread, graham, ladyfinger, pancake, pretzel, scone, shortbread, shortcake,
     streusel, stuffing, wafer, waffle, pizza, agnolotti, cannelloni, dumpling, gnocchi, gyoza,
     lasagna, lasagne, manicotti, pierogi, pierogies, ravioli, spaetzle, tortellini, tortelloni,
-    wonton, soba, somen, udon, yakisoba, lo|chow mein
+    wonton, soba, somen, udon, yakisoba, lo|chow mein, egg|spring roll, pie|tart shell,
+    cake|pastry flour, everything bagel, yorkshire pudding, sponge finger|cake|piece, savoiardi,
+    choux, profiterole
   bases: *gluten_free_bases
   cancelling_claims: [gluten_free]
   is_composite: true
 - allergens: [gluten]
   terms: >-
     soy|soya sauce, shoyu, teriyaki, hoisin, ponzu, gochujang, beer, ale, lager, stout, granola,
-    muesli, tabbouleh, tabouli
+    muesli, tabbouleh, tabouli, bechamel, mornay, veloute, doubanjiang, mentsuyu, unagi|eel sauce,
+    kibbeh, gulab jamun, financier, black|white pudding, haggis, pilsner, kvass, guinness, marmite,
+    vegemite, horlicks, ovaltine, malteser, oreo, biscoff, twix, kit kat, porter, ipa, jjajang,
+    blini, bolillo, borek, boureka, lebkuchen, papdi, simit, stroopwafel, telera
   cancelling_claims: [gluten_free]
   is_composite: true
 
@@ -57,12 +68,15 @@
     alternative to cheddar|mozzarella cheese?, white chocolate, creamer, custard, cheesecake,
     butterscotch, toffee, fudge, ganache, eggnog, alfredo, bechamel, mornay, hollandaise, bearnaise,
     carbonara, fondue, tzatziki, raita, pesto, ranch|caesar dressing, brioche, croissant,
-    shortbread, tiramisu, quiche, dairy|cheese|milk|yogurt|butter|cream alternative|substitute
+    shortbread, tiramisu, quiche, dairy|cheese|milk|yogurt|butter|cream alternative|substitute,
+    creme anglaise|brulee|caramel|patissiere, panna cotta, flan, lemon curd, yorkshire pudding,
+    choux, profiterole, financier, korma, makhani, kulfi, barfi, burfi, gulab jamun, baileys,
+    horlicks, ovaltine, malteser, reese piece|cup, twix, kit kat, cool whip
   cancelling_claims: [dairy_free, vegan]
   is_composite: true
 # US rules allow caseinate in a "non-dairy" creamer.
 - allergens: [dairy]
-  terms: non dairy creamer, nondairy creamer, coffee whitener
+  terms: non dairy creamer, nondairy creamer, non dairy whipped topping, coffee whitener
   is_composite: true
 
 - allergens: [egg]
@@ -70,54 +84,48 @@
     mayonnaise, mayo, aioli, remoulade, tartar|tartare sauce, ranch|caesar dressing, hollandaise,
     bearnaise, carbonara, meringue, macaron, macaroon, pavlova, custard, eggnog, omelet, omelette,
     frittata, quiche, souffle, brioche, challah, ladyfinger, tiramisu, nougat, royal icing,
-    egg replacer|substitute|alternative
+    egg replacer|substitute|alternative, egg roll, creme anglaise|brulee|caramel|patissiere, flan,
+    lemon curd, zabaglione, sabayon, dacquoise, financier, yorkshire pudding, choux, profiterole,
+    sponge finger|cake|piece, savoiardi, thousand island, salad cream, marie rose, gribiche,
+    rouille, kugel
   cancelling_claims: [egg_free, vegan]
   is_composite: true
 
 - allergens: [tree_nuts]
-  terms: marzipan, frangipane, praline, nougat, pesto, amaretti, baklava, macaron, romesco, turron
+  terms: >-
+    marzipan, frangipane, praline, nougat, pesto, amaretti, baklava, macaron, romesco, turron,
+    dacquoise, financier, muhammara, orgeat, frangelico
   cancelling_claims: [nut_free]
   is_composite: true
 - allergens: [peanuts]
-  terms: satay
+  terms: satay, kung pao, gado gado, suya, reese piece|cup
   cancelling_claims: [nut_free]
   is_composite: true
 
 - allergens: [soy]
-  terms: ponzu, gochujang, textured vegetable protein, liquid aminos
+  terms: >-
+    ponzu, gochujang, ssamjang, doubanjiang, mentsuyu, kecap, ketjap, kung pao, unagi|eel sauce,
+    black bean sauce, textured vegetable protein, liquid aminos, char siu, jjajang
   cancelling_claims: [soy_free]
   is_composite: true
 
 - allergens: [fish]
-  terms: worcestershire, worcester sauce, caesar dressing, dashi
+  terms: >-
+    worcestershire, worcester sauce, caesar dressing, dashi, ponzu, furikake, mentsuyu,
+    unagi|eel sauce, nuoc cham, bagna cauda, tonnato, kedgeree, gentleman relish
   cancelling_claims: [vegetarian, vegan]
   is_composite: true
 - allergens: [fish, shellfish]
-  terms: seafood, imitation crab|lobster, crab stick
+  terms: seafood, imitation crab|lobster, crab stick, bouillabaisse, cioppino, frutti di mare
+  is_composite: true
+- allergens: [shellfish]
+  terms: xo sauce, clamato, nam prik, shacha, shito
+  cancelling_claims: [vegetarian, vegan]
   is_composite: true
 
 - allergens: [sesame]
   terms: >-
     hummus, houmous, hommus, humous, halva, halvah, halawa, zaatar, za atar, dukkah, furikake,
-    baba ganoush|ghanoush|ghanouj
-  is_composite: true
-
-- trace_allergens: [soy]
-  terms: lecithin, e 322, lecithin (? e 322
-  substitutes: sunflower rapeseed rape canola seed egg oat soy soya soybean
-  cancelling_claims: [soy_free]
-  inherits_claims: true
-  is_composite: true
-- trace_allergens: [soy, gluten]
-  terms: hydrolyzed|hydrolysed vegetable|plant protein
-  substitutes: corn maize rapeseed pea rice soy soya soybean wheat
-  is_composite: true
-- trace_allergens: [dairy]
-  terms: creme, margarine, yogurt|yoghurt|kefir culture
-  cancelling_claims: [dairy_free, vegan]
-  inherits_claims: true
-  is_composite: true
-- trace_allergens: [soy]
-  terms: margarine
-  cancelling_claims: [soy_free]
+    baba ganoush|ghanoush|ghanouj, shichimi, simit, goma dressing|sauce,
+    everything bagel|seasoning
   is_composite: true

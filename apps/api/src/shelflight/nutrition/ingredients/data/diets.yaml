@@ -50,7 +50,7 @@
   terms: >-
     rennet, enzyme, lipase, monoglyceride, diglyceride, mono and? diglyceride, glyceride, glycerin,
     glycerine, glycerol, stearic acid, stearate, monostearate, tristearate, stearoyl, datem,
-    inosinate, ribonucleotide, glucosamine, e 422|470|471|472|481|482|570|631|635
+    inosinate, ribonucleotide, glucosamine, chymosin, e 422|470|471|472|481|482|570|631|635
   substitutes: vegetable plant microbial fungal palm soy
   cancelling_claims: [vegetarian, vegan]
 # The protected recipes of these cheeses require animal rennet, which labels need not list.
@@ -66,18 +66,19 @@
   cancelling_claims: [vegetarian, vegan]
   is_composite: true
 - uncertain_diets: [vegetarian, vegan]
-  terms: marshmallow, gummy, gummi, kimchi, mincemeat, burger, jerky, pate, breast, thigh, wing
+  terms: marshmallow, gummy, gummi, mincemeat, burger, jerky, pate, breast, thigh, wing
   cancelling_claims: [vegetarian, vegan]
   is_composite: true
+# The label of a meat can list only what is added to it: "cured with water, salt".
+- uncertain_diets: [vegetarian, vegan]
+  terms: cured|marinated|basted|injected|tenderized|rubbed with|by, % of? a? solution
 # From wool grease, feathers or milk, or from plants and microbes.
 - uncertain_diets: [vegan]
   terms: d 3, vitamin d, vitamin a and d, cholecalciferol, cysteine, e 920
   cancelling_claims: [vegan]
 - terms: vitamin d 2, vitamin a and d 2
 - uncertain_diets: [vegan]
-  terms: >-
-    margarine, chocolate chip|chunk|coating, caramel piece|sauce|filling, icing, frosting, sprinkle,
-    cake, cookie, biscuit, brownie, pastry
+  terms: icing, frosting, sprinkle, biscuit
   cancelling_claims: [vegan]
   is_composite: true
 
@@ -92,3 +93,8 @@
     erythorbate, erythorbic acid, ethoxyquin, natamycin, nisin, dimethyl dicarbonate,
     hydrogenated starch, polyglycitol, neohesperidin,
     e 123|131|142|150|151|155|200|202|203|214|218|234|235|242|262|280|281|282|315|316|385|959
+# A color of unstated source.
+- conflicting_diets: [natural]
+  terms: color|coloring added, added color|coloring
+  substitutes: natural annatto beet carotene carrot fruit juice paprika spirulina turmeric vegetable
+  is_composite: true

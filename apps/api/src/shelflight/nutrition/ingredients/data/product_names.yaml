@@ -6,7 +6,7 @@ ignored_terms: >-
   bread and|n butter, cream ale, head cheese, add|into milk|egg|butter|meat|chicken,
   almond|cashew|coconut|oat|rice|soy creamer|yogurt|yoghurt|latte, almond|coconut|oat cheese,
   cookie|fruit|fig|pear|peach|cherry|maple|plant|granola butter, butter blend|green|salad,
-  lemon|lime|orange|fruit curd, golden|tiger milk, circus peanut, grape nut, ginger nut, p nut,
+  lime|orange|fruit curd, golden|tiger milk, circus peanut, grape nut, ginger nut, p nut,
   nut and|n honey, wild oat, cape cod, oyster cracker, soup and oyster, plant egg,
   easter|jelly|bird|chocolate|candy|marshmallow|gum|gummy|gummi|speckled|mini|creme|surprise egg,
   egg candy|hunt|dye, fish taco sauce|seasoning,
@@ -27,5 +27,3 @@ flavored_foods: >-
 
 # Words of an ingredient list that can account for a food in the name.
 flavoring_words: flavor flavoring flavour flavouring
-# After a gluten-free source anywhere in the list, these make it the food's base: "rice flour".
-base_words: flour meal masa noodle pasta tortilla

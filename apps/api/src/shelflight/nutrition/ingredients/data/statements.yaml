@@ -10,7 +10,7 @@ markers:
     same|shared line, handle, handling, cross contact|contamination, contact with,
     not be? suitable|recommended|safe, unsuitable, cannot|not|t|no guarantee, unable to guarantee
   # The allergens that follow are contained, also after a precaution.
-  declaration: "contain :?, allergen :"
+  declaration: "contain :?, allergen|allergy advice|information|statement|warning? :"
   # Ingredients follow, also after a precaution.
   ingredient_list: >-
     ingredient :, may also? contain :? one|1|some|any|less|%, oil|shortening|fat ,? ( may contain
@@ -26,7 +26,8 @@ markers:
   # Phrases that contain a marker but start no statement.
   ignored: >-
     free range|run|roaming|flow|flowing|running|fatty|amino, trace of lime|calcium,
-    that|which also? contain
+    that|which also? contain, free : no,
+    no gluten|wheat|dairy|milk|egg|peanut|nut|soy|soya|fish|shellfish|sesame : yes
 
 claims:
   gluten_free: >-
@@ -42,7 +43,8 @@ claims:
 ignored_claims: >-
   non vegan|vegetarian|organic, with|contain|from %? certified? organic,
   vegetarian grain? fed|feed|diet|raised,
-  gluten|grain|dairy|milk|egg|nut|soy|soya free range|run|flow|flowing|from|of
+  gluten|grain|dairy|milk|egg|nut|soy|soya free range|run|flow|flowing|from|of,
+  gluten|grain|dairy|milk|egg|nut|soy|soya free : no
 
 # The words of a list of allergens, as in "may contain other tree nuts, milk and mustard".
 allergen_list_words: >-
@@ -50,7 +52,7 @@ allergen_list_words: >-
   rye oat spelt kamut dairy milk lactose egg peanut tree nut almond brazil cashew chestnut filbert
   hazelnut macadamia pecan pine pistachio walnut coconut soy soya soybean fish anchovy shellfish
   crustacean mollusc mollusk shrimp crab lobster sesame seed celery mustard lupin sulphite sulfite
-  sulphur sulfur dioxide corn product ingredient derivative allergen allergy
+  sulphur sulfur dioxide corn product ingredient derivative allergen allergy process use pack
 
 # What a negated list can name besides the terms of the allergen, additive and diet tables.
 negatable_terms: >-
@@ -61,7 +63,21 @@ negatable_terms: >-
 negation_modifiers: a an any added artificial synthetic other
 # Words that void a negation or a claim in the same item: "cannot guarantee nut free". "t" is the
 # end of "can't" and "isn't".
-inverting_words: not cannot t unable guarantee
+inverting_words: not cannot t unable guarantee almost nearly virtually
 # After a gluten-free source, these show that it does not replace flour: "corn syrup",
 # "corn and/or soybean oil".
-non_base_words: syrup oil lecithin sugar vinegar sauce and or /
+non_base_words: syrup oil lecithin sugar vinegar sauce flavor flavour and or /
+# After a gluten-free source, these show that it does: "rice flour".
+base_words: flour meal masa noodle pasta tortilla
+# An item that has only these words is not a sub-ingredient: "mayonnaise (pasteurised, 20%)".
+descriptive_words: >-
+  % and organic natural naturally brewed fermented pasteurised pasteurized fresh frozen dried
+  dehydrated powdered cooked baked roasted toasted salted unsalted sweetened unsweetened enriched
+  light dark low reduced full fat sodium homemade traditional style
+
+# No food consists mainly of these, so a list that starts with one has lost its beginning.
+minor_ingredient_words: >-
+  acidity antioxidant color colour emulsifier preservative stabiliser stabilizer thickener niacin
+  riboflavin thiamin thiamine titanium
+# A list that ends with one of these has lost its end.
+continuation_words: also and contain containing following including may of or other than with

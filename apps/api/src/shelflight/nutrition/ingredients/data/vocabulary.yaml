@@ -83,75 +83,75 @@ food_words: >-
   leavening leaves leek leg legume lemon lemonade lemongrass leucine leuconostoc licorice lift light
   lightly lily lima limeade lingonberries lion lipolyzed liqueur liquor liquorice live loaded loaf
   locust loganberry loligo lollipop lollo lolly longan longum loquat lotus lovage lowfat lucuma lump
-  lupini lutein lychee lycopene lysine mac maca mace macrocephalus madagascan madagascar madras mae
-  magellanicus magnesium maine maitake malanga malate malic mallow maltodextrin maltol maltose mamey
-  mandarin mane manganese mangetout mangosteen manuka manzanilla maple maqui maraschino marbled
-  marinade marinara marinated marionberry marjoram marmalade marrow marrowfat marsala marzano masala
-  mash mashed mass matcha mate mature maui mayocoba mct meal mechanically mediterranean medium
-  medjool medley melanogrammus melon melt melting menthol merlot mesclun mesophilic methylcellulose
-  methylcobalamin mexican mexico mica micellar micro microcrystalline microgreens microwavable
-  microwaveable milano mild mildly milkvetch milkweed milky mill milled mince minced mineral mini
-  mint mirepoix mirin mix mixed mixture mizuna mocha mochi modena modified moisture molasses mold
-  molybdate molybdenum monk monkfruit monocalcium monodon monoester monohydrate monohydrochloride
-  mononitrate monopotassium monster montmorency moong moose morel morello morhua moringa moroccan
-  morsels mother mountain mousse mulberries multi multigrain muscle muscovado must mustard mycelial
-  mycoprotein mykiss nacho naked napa nata native navel navy nectar nectarines nerka nettle niacin
-  niacinamide nibbed nibs nicotinamide nicotinic nigari nigella niloticus nitrogen nitrous nog
-  nonfat nonpareils nopal norbixin nori northern norwegian nova nuggets nutcracker nutmeg nutri
-  nutritive oak ocean officinalis okra old oleic olein oleoresin oligofructose oligosaccharide
-  oligosaccharides olive omega onion oolong oregano oreochromis organically oriental oryzae ovata
-  oxide pacific paella pak pale palmitate pan panax panca pantothenate pantothenic papain papaya
-  paper paprika paracasei parboiled parfait parsley parsnip pasilla passata passion passionfruit
-  passover paste pastel pasteurised pasteurized patty pdo peach pear pearl pearled pearlescent
-  pecanwood pectin peel peeled pekoe pelamis penicillium pentasodium peperoncini pepitas peppadew
-  peppercorn peppercorns peppered peppermint pepperoncini peptides peri permeate permitted peroxide
-  persimmon peruvian petals petit petite pgpr phenylalanine phosphatide phosphorus phylloquinone
-  physalis phytonadione piccante picked pickle pickled pickling pico pie pigment pilau pilchardus
-  pillows piloncillo pimento pimiento pina pinch pineapple pinhead pink pinto piping piquillo piquin
-  piri pit pitaya pitted placopecten plan plantago plantarum plate plum poblano pocket pod pois
-  polished pollen polydextrose polyglycerol polyricinoleate pomace pomegranate pomelo pop popcorn
-  popped popping poppy porcini porridge port portabella portobello pot potassium pouch powder
-  powdered powered pre prebiotic precooked premier premium prep preservative preserve preserved
-  pressed prickly prime pro probiotic propellant proprietary propylene protease protein provence
-  prune prussiate puff puffed pulled pulp punch pure puree pureed purified purple purpose purslane
-  pyridoxine quart quarter quartered queen quesadilla quick quillaia quince quinine radicchio radish
-  ragu rainbow raised raisin raising rambutan rapini rare ras raspberry raw ray rbst reaper
-  rebaudiana reconstituted redcurrant reduce reduced reduction refined refiners refinery reformed
-  refreshing refried regulator rehydrated reishi relish rendered replacement resistant retain retard
-  retention retinyl reuteri rhamnosus rhubarb ribbon riced rich rim rind ring ringens rinse ripe
-  ripened ripple risotto roast roasted roasting rock rocket rolled roma romaine romanesco rooibos
-  rosa rose rosehip rosemary rosin rossa rosso rotisserie rounds rspo rub rubbed ruby rum runner
-  russet rustic rutabaga sacha sachet safflower saffron sage sake salad salar salchichon salsa
-  salsify salt salted salty salvia sambal samosa samphire sanding sandwich sap sarsaparilla sativa
-  satsuma saturated saturates sauerkraut saute sauteed savory savoury savoy scallion scalloped
-  scombrus scotch scottish scrambled seared seasalt season seasoned seaweed sections seeded seedless
-  segments selenate selenite selenium self seltzer semi semisoft semisweet sencha separated
-  separation serrano served seville shallot shank shaped shapes sharp shaved shavings shawarma sheet
-  shelled sherbet shiitake shitake shoots shoulder shredded shreds sichuan sicilian silica silicate
-  silicoaluminate silicon silicone silverskin simple sinensis singapore single sizzling skewers skim
-  skimmed skin skinless slaw slice sliced slightly slivered slow smiles smoke smoked smokey smokin
-  smoking smoky smooth smoothie snack snap snow soaked sofrito soft solid soluble solution sorbet
-  sorrel soup sour soured soursop southern spanish sparkling spearmint spears special speciality
-  specially speckled spice spiced spicy spinach spirals spirit spirulina splash split spoilage
-  sponge spp sprattus spray spread spreadable spring sprout sprouted square squeeze squeezed
-  sriracha stabilised stabiliser stabilize stabilized stabilizer stack stalk star starch starfruit
-  starter steam steamed stearin steel stem stew stewed stick sticky stone stoneground straight
-  strained strap straw strawberry streaky streptococcus strips strong stuffed sub subtilis succinate
-  succinic sucrose sugar sugarcane sugared sulfate sulphate sultana sum sumac summer sun sunblush
-  sundried super superberry superfood supplement sushi swede swedish sweetbread sweetcorn sweetened
-  sweetener sweetheart sweety swirl swiss switzerland syrup szechuan tabasco tack taco taffy tajin
-  tamarind tandoori tangerine tango tangy tapenade tara tarragon tart tartaric tartness tartrate
-  tasty tatsoi taurine tea tenderizer tenders tenderstem tennessee tentacles tequila tetrapotassium
-  tetrasodium texture thai theanine thermophilic thermophilus thick thickener thickening thigh thin
-  thompson thyme tie tikka tin tip toasted tocopherol tocopheryl tofu toll tomatillo tomato tonic
-  topped topper topping torula traditional tragacanth treacle treat treated trehalose tri tricalcium
-  triglycerides trim trimmed triple tripotassium trisodium tropical truffle tub tuber tubes tulsi
-  tumeric turbinado turkish turmeric turnip turtle tuscan twist uht ultra umami unblanched
-  unbleached unbromated uncooked uncured unenriched unfiltered unflavored unhulled unmodified
-  unpasteurised unpasteurized unpeeled unrefined unroasted unsalted unseasoned unsmoked unsulfured
-  unsulphured unsweetened valencia valine vanilla vannamei variegate veg vega vegenaise vera verde
-  vermouth vidalia vinaigrette vine vinegar vintage violet virgin virginia vit vita vital vodka
-  wakame warm wasabi washed water watercress watermelon wax waxy wedges weed welsh wheatgrass
+  lupine lupini lutein lychee lycopene lysine mac maca mace macrocephalus madagascan madagascar
+  madras mae magellanicus magnesium maine maitake malanga malate malic mallow maltodextrin maltol
+  maltose mamey mandarin mane manganese mangetout mangosteen manuka manzanilla maple maqui
+  maraschino marbled marinade marinara marinated marionberry marjoram marmalade marrow marrowfat
+  marsala marzano masala mash mashed mass matcha mate mature maui mayocoba mct meal mechanically
+  mediterranean medium medjool medley melanogrammus melon melt melting menthol merlot mesclun
+  mesophilic methylcellulose methylcobalamin mexican mexico mica micellar micro microcrystalline
+  microgreens microwavable microwaveable milano mild mildly milkvetch milkweed milky mill milled
+  mince minced mineral mini mint mirepoix mirin mix mixed mixture mizuna mocha mochi modena modified
+  moisture molasses mold molybdate molybdenum monk monkfruit monocalcium monodon monoester
+  monohydrate monohydrochloride mononitrate monopotassium monster montmorency moong moose morel
+  morello morhua moringa moroccan morsels mother mountain mousse mulberries multi multigrain muscle
+  muscovado must mustard mycelial mycoprotein mykiss nacho naked napa nata native navel navy nectar
+  nectarines nerka nettle niacin niacinamide nibbed nibs nicotinamide nicotinic nigari nigella
+  niloticus nitrogen nitrous nog nonfat nonpareils nopal norbixin nori northern norwegian nova
+  nuggets nutcracker nutmeg nutri nutritive oak ocean officinalis okra old oleic olein oleoresin
+  oligofructose oligosaccharide oligosaccharides olive omega onion oolong oregano oreochromis
+  organically oriental oryzae ovata oxide pacific paella pak pale palmitate pan panax panca
+  pantothenate pantothenic papain papaya paper paprika paracasei parboiled parfait parsley parsnip
+  pasilla passata passion passionfruit passover paste pastel pasteurised pasteurized patty pdo peach
+  pear pearl pearled pearlescent pecanwood pectin peel peeled pekoe pelamis penicillium pentasodium
+  peperoncini pepitas peppadew peppercorn peppercorns peppered peppermint pepperoncini peptides peri
+  permeate permitted peroxide persimmon peruvian petals petit petite pgpr phenylalanine phosphatide
+  phosphorus phylloquinone physalis phytonadione piccante picked pickle pickled pickling pico pie
+  pigment pilau pilchardus pillows piloncillo pimento pimiento pina pinch pineapple pinhead pink
+  pinto pip piping piquillo piquin piri pit pitaya pitted placopecten plan plantago plantarum plate
+  plum poblano pocket pod pois polished pollen polydextrose polyglycerol polyricinoleate pomace
+  pomegranate pomelo pop popcorn popped popping poppy porcini porridge port portabella portobello
+  pot potassium pouch powder powdered powered pre prebiotic precooked premier premium prep
+  preservative preserve preserved pressed prickly prime pro probiotic propellant proprietary
+  propylene protease protein provence prune prussiate puff puffed pulled pulp punch pure puree
+  pureed purified purple purpose purslane pyridoxine quart quarter quartered queen quesadilla quick
+  quillaia quince quinine radicchio radish ragu rainbow raised raisin raising rambutan rapini rare
+  ras raspberry raw ray rbst reaper rebaudiana reconstituted redcurrant reduce reduced reduction
+  refined refiners refinery reformed refreshing refried regulator rehydrated reishi relish rendered
+  replacement resistant retain retard retention retinyl reuteri rhamnosus rhubarb ribbon riced rich
+  rim rind ring ringens rinse ripe ripened ripple risotto roast roasted roasting rock rocket rolled
+  roma romaine romanesco rooibos rosa rose rosehip rosemary rosin rossa rosso rotisserie rounds rspo
+  rub rubbed ruby rum runner russet rustic rutabaga sacha sachet safflower saffron sage sake salad
+  salar salchichon salsa salsify salt salted salty salvia sambal samosa samphire sanding sandwich
+  sap sarsaparilla sativa satsuma saturated saturates sauerkraut saute sauteed savory savoury savoy
+  scallion scalloped scombrus scotch scottish scrambled seared seasalt season seasoned seaweed
+  sections seeded seedless segments selenate selenite selenium self seltzer semi semisoft semisweet
+  sencha separated separation serrano served seville shallot shank shaped shapes sharp shaved
+  shavings shawarma sheet shelled sherbet shiitake shitake shoots shoulder shredded shreds sichuan
+  sicilian silica silicate silicoaluminate silicon silicone silverskin simple sinensis singapore
+  single sizzling skewers skim skimmed skin skinless slaw slice sliced slightly slivered slow smiles
+  smoke smoked smokey smokin smoking smoky smooth smoothie snack snap snow soaked sofrito soft solid
+  soluble solution sorbet sorrel soup sour soured soursop southern spanish sparkling spearmint
+  spears special speciality specially speckled spice spiced spicy spinach spirals spirit spirulina
+  splash split spoilage sponge spp sprattus spray spread spreadable spring sprout sprouted square
+  squeeze squeezed sriracha stabilised stabiliser stabilize stabilized stabilizer stack stalk star
+  starch starfruit starter steam steamed stearin steel stem stew stewed stick sticky stone
+  stoneground straight strained strap straw strawberry streaky streptococcus strips strong stuffed
+  sub subtilis succinate succinic sucrose sugar sugarcane sugared sulfate sulphate sultana sum sumac
+  summer sun sunblush sundried super superberry superfood supplement sushi swede swedish sweetbread
+  sweetcorn sweetened sweetener sweetheart sweety swirl swiss switzerland syrup szechuan tabasco
+  tack taco taffy tajin tamarind tandoori tangerine tango tangy tapenade tara tarragon tart tartaric
+  tartness tartrate tasty tatsoi taurine tea tenderizer tenders tenderstem tennessee tentacles
+  tequila tetrapotassium tetrasodium texture thai theanine thermophilic thermophilus thick thickener
+  thickening thigh thin thompson thyme tie tikka tin tip toasted tocopherol tocopheryl tofu toll
+  tomatillo tomato tonic topped topper topping torula traditional tragacanth treacle treat treated
+  trehalose tri tricalcium triglycerides trim trimmed triple tripotassium trisodium tropical truffle
+  tub tuber tubes tulsi tumeric turbinado turkish turmeric turnip turtle tuscan twist uht ultra
+  umami unblanched unbleached unbromated uncooked uncured unenriched unfiltered unflavored unhulled
+  unmodified unpasteurised unpasteurized unpeeled unrefined unroasted unsalted unseasoned unsmoked
+  unsulfured unsulphured unsweetened valencia valine vanilla vannamei variegate veg vega vegenaise
+  vera verde vermouth vidalia vinaigrette vine vinegar vintage violet virgin virginia vit vita vital
+  vodka wakame warm wasabi washed water watercress watermelon wax waxy wedges weed welsh wheatgrass
   whipped whipping whiskey whisky whiteness whole wholegrain wild wildflower wine wing wintergreen
   wisconsin wooden woodfired wrap wrapped xantham xanthan xanthum xylanase xylose yacon yeast yerba
   yorkshire young yukon yuzu zealand zest zesty zinc zucchini
@@ -190,29 +190,29 @@ other_words: >-
   member method microwave mid middle might min minimum minor minute missing month more most mouth
   move much mud mug multipack nail name nan nation natural naturally nature need needed net never
   new next nice nil no non none normal north northeast not note nothing now null number nutrient
-  nutrition nutritional occasionally occurring of off on once one online only open opened opening or
-  org organic origin original originale other our out outdoor outside oven over own pack package
-  packaged packaging packed packet panel park part past pending people per percent perfect pet photo
-  picture place planet plastic play please point pole portion possible power preparation prepare
-  prepared present pressure prevent printed process processed processing produce produced product
-  production promise promote proportion protect protective provide provided purchase quality
+  nutrition nutritional occasional occasionally occurring of off on once one online only open opened
+  opening or org organic origin original originale other our out outdoor outside oven over own pack
+  package packaged packaging packed packet panel park part past pending people per percent perfect
+  pet photo picture place planet plastic play please point pole portion possible power preparation
+  prepare prepared present pressure prevent printed process processed processing produce produced
+  product production promise promote proportion protect protective provide provided purchase quality
   quantity question rainforest range ratio read ready real really recipe recommend recommended
   recyclable recycle recycled recycling refer reference refreeze refrigerate refrigerated
   refrigerator refund registered regular reheat release remain remember remove removed replace
-  republic required responsibly rest result return right river road room safe safety salon same
-  sample san satisfied save say scan secret see select selected selection selfish sell serve service
-  serving set seven shake share shared sharing shelf shop should shown shrink side simply size
-  sleeve slowly small sold some soon source sourced south specified spell stage stand standard
+  republic required residue responsibly rest result return right river road room safe safety salon
+  same sample san satisfied save say scan secret see select selected selection selfish sell serve
+  service serving set seven shake share shared sharing shelf shop should shown shrink side simply
+  size sleeve slowly small sold some soon source sourced south specified spell stage stand standard
   statement statutory steakhouse stir storage store street strength style sufferer suffocation
   suggest suggestion suitable sunlight supermarkets supplier support sure sustainable sustainably
   table take taken taste tba tbc tbd tel temperature test text than thank that the their them then
   there these they this thoroughly those three through throughout time to todo together too top
   total touch toy trace tracks trade trademark trading tray tribe trivial true try two type typical
-  unavailable undefined under underlined unique unit united unknown unspecified until upon usa use
-  used using valley value variable varied varies variety various vary varying vegan vegetarian very
-  visit warehouse warning was watch way we website week weight well were west what when where which
-  while whilst who whom why wide will with within without women won work world would wrapper writing
-  www year yes yet york you your
+  unavailable undefined under underlined unique unit united unknown unpopped unspecified unsuitable
+  until upon usa use used using valley value variable varied varies variety various vary varying
+  vegan vegetarian very visit warehouse warning was watch way we website week weight well were west
+  what when where which while whilst who whom why wide will with within without women won work world
+  would wrapper writing www year yes yet york you your
 
 # Frequent words of ingredient lists in other languages.
 foreign_words: >-
