@@ -17,6 +17,7 @@ from shelflight.catalog_import.text.names import format_name
         ("FREEZE-DRIED JALAPEÑO", "Freeze-Dried Jalapeño"),
         ("MILK WITH VITAMIN A AND D3", "Milk with Vitamin A and D3"),
         ("SHEPHERD'S PIE", "Shepherd's Pie"),
+        ("TOASTED O'S", "Toasted O's"),
         ("PB&J BITES", "PB&J Bites"),
         ("SPICY ToastChee Crackers", "Spicy ToastChee Crackers"),
     ],
@@ -66,6 +67,7 @@ def test_number_that_describes_the_food_is_kept(name):
     ("name", "brand", "expected"),
     [
         ("NORTHMILL, RAISINS", "Northmill", "Raisins"),
+        ("NORTHMILL, RYE BREAD", "Northmill Foods", "Rye Bread"),
         ("MARIES Creamy Ranch", "Marie's", "Creamy Ranch"),
         ("FIELD AND FERN BROWN RICE", "Field & Fern", "Brown Rice"),
         ("THE CEDAR TABLE COMPANY, HUMMUS", "Cedar Table", "Hummus"),

@@ -32,7 +32,8 @@ def test_parent_of_the_extracted_directory_is_imported(catalog, directory):
     "convert_content",
     [
         pytest.param(lambda content: codecs.BOM_UTF8 + content, id="byte order mark"),
-        pytest.param(lambda content: content.replace(b"\r\n", b"\n\n"), id="blank lines"),
+        pytest.param(lambda content: content.replace(b"\r\n", b"\n \n"), id="blank lines"),
+        pytest.param(lambda content: content.replace(b'"1008"', b"1008.0"), id="decimal id"),
         pytest.param(lambda content: content.rstrip(), id="no final newline"),
     ],
 )

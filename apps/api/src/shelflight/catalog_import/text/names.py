@@ -6,6 +6,7 @@ from shelflight.catalog_import.text.brands import remove_company_suffixes
 from shelflight.catalog_import.text.cleanup import clean_text
 from shelflight.catalog_import.text.pack_sizes import remove_pack_sizes
 from shelflight.catalog_import.text.title_case import convert_to_title_case
+from shelflight.catalog_import.text.words import WORD_LISTS
 
 _SEGMENT_SEPARATOR = re.compile(r"(?<!\d),|,(?!\d)")
 _SEGMENT_PADDING = " -–/;:|"
@@ -29,14 +30,22 @@ def _split_segments(text: str) -> list[str]:
 
 def _remove_brand_prefix(segments: list[str], brand: str) -> list[str]:
     """Remove `brand` from the first segment, unless the name needs it, as "Snickers Bar" does."""
+    if len(segments) > 1 and _is_company_name(segments[0], brand):
+        return segments[1:]
     words = segments[0].split()
     remainder = " ".join(words[_count_brand_words(words, brand) :]).strip(_SEGMENT_PADDING)
-    if not remainder or remove_company_suffixes(segments[0]).lower() == brand.lower():
+    if not remainder:
         return segments[1:] or segments
     first_word, *other_words = remainder.lower().split()
-    if not other_words or first_word in _CONNECTORS:
+    if not other_words or first_word.strip("'") in _CONNECTORS:
         return segments
     return [remainder, *segments[1:]]
+
+
+def _is_company_name(segment: str, brand: str) -> bool:
+    """Match "WEIS" with "Weis Markets", and "THE KROGER CO." with "Kroger"."""
+    segment_words = _extract_words(remove_company_suffixes(segment))
+    return segment_words ^ _extract_words(brand) <= WORD_LISTS.company_nouns
 
 
 def _count_brand_words(words: list[str], brand: str) -> int:

@@ -33,4 +33,5 @@ _LEFTOVER_PUNCTUATION = re.compile(r"[(\[][ ,/x-]*[)\]]| \.(?!\d)|,(?= +\()")
 def remove_pack_sizes(name: str) -> str:
     if not _DIGIT.search(name):
         return name
-    return " ".join(_LEFTOVER_PUNCTUATION.sub(" ", _PACK_SIZE.sub(" ", name)).split())
+    words = _LEFTOVER_PUNCTUATION.sub(" ", _PACK_SIZE.sub(" ", name)).split()
+    return " ".join(words).replace("( ", "(").replace(" )", ")")

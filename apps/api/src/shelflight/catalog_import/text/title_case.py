@@ -12,8 +12,8 @@ _SPELLINGS = {
     for spelling in WORD_LISTS.fixed_spellings + WORD_LISTS.title_spellings
 }
 _WORD = re.compile(r"\w{1,2}&\w\b(?:['’]\w+)?|\w+(?:['’]\w+)*")
-# "pb", "cj's", "a&w", "b12" and "h2o".
-_INITIALISM = re.compile(r"([b-df-hj-np-tv-xz]{2,}|\w+&\w|[a-z]{1,2}\d+[a-z]?)(['’]s)?")
+# "o's", "pb", "cj's", "a&w", "b12" and "h2o".
+_INITIALISM = re.compile(r"([a-z]|[b-df-hj-np-tv-xz]+|\w+&\w|[a-z]{1,2}\d+[a-z]?)(['’]s)?")
 _PHRASE_BOUNDARIES = (":", ";", ".", "(", '"', " -")
 
 

@@ -11,6 +11,7 @@ class WordLists:
     title_spellings: list[str]
     minor_words: frozenset[str]
     company_suffixes: list[str]
+    company_nouns: frozenset[str]
     brand_placeholders: frozenset[str]
 
 

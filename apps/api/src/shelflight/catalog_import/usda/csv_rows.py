@@ -86,11 +86,11 @@ def _create_field_parser(
     select_values = itemgetter(*(header.index(name) if name in header else -1 for name in names))
 
     def parse_fields(fields: list[str]) -> Row | None:
-        if not any(fields):
-            return None
-        if len(fields) != field_count:
+        if len(fields) == field_count and any(fields):
+            fields.append("")
+            return csv_format.parse_row(*select_values(fields))
+        if any(map(str.strip, fields)):
             raise ValueError(f"expected {field_count} fields, found {len(fields)}")
-        fields.append("")
-        return csv_format.parse_row(*select_values(fields))
+        return None
 
     return parse_fields

@@ -97,17 +97,18 @@ def _parse_branded_food(
 
 
 def _parse_food_nutrient(fdc_id: str, nutrient_id: str, amount: str) -> Row | None:
-    nutrient_number = int(nutrient_id)
+    nutrient_number = _parse_id(nutrient_id)
     if nutrient_number not in _USED_NUTRIENT_IDS or not amount.strip():
         return None
     return _parse_id(fdc_id), nutrient_number, parse_finite_number(amount)
 
 
 def _parse_id(text: str) -> int:
-    fdc_id = int(text)
-    if not 0 <= fdc_id < 2**63:
-        raise ValueError(f"fdc_id is out of range: {text!r}")
-    return fdc_id
+    # Data frame libraries save an integer column that has gaps as "1008.0".
+    number = int(text.removesuffix(".0"))
+    if not 0 <= number < 2**63:
+        raise ValueError(f"id out of range: {text!r}")
+    return number
 
 
 def _parse_text(text: str) -> str:

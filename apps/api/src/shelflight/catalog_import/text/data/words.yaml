@@ -19,6 +19,10 @@ company_suffixes:
    limited, ltd, ltda, n.v, north america, operating, operations, plc, pty, pvt, s.a, s.a. de c.v,
    s.a.s, s.l, s.p.a, s.r.l, sales, u.s, u.s.a]
 
+# Singular nouns by which a company's name differs from its brand, as in "Tyson Foods".
+company_nouns:
+  [brand, enterprise, food, group, international, market, product, store, supermarket]
+
 # Values that sources use in place of an empty brand.
 brand_placeholders:
   ["", n/a, na, nan, no brand, no brand owner supplied for new zealand data, none, not a branded item,
