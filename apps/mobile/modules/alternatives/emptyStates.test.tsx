@@ -30,6 +30,15 @@ test('keeps the allergen warning on a product that is among the healthiest', asy
   expect(await screen.findByText('Contains egg')).toBeOnTheScreen();
 });
 
+test('names the red lights of a product that is among the healthiest', async () => {
+  await renderEmptyState(
+    { emptyReason: 'already_healthiest' },
+    { trafficLights: [{ nutrient: 'sugar', level: 'red', value: 33 }] },
+  );
+
+  expect(await screen.findByText(/It is still high in sugar/)).toBeOnTheScreen();
+});
+
 test.each([
   [1, '1 healthier option is hidden by your filters'],
   [3, '3 healthier options are hidden by your filters'],

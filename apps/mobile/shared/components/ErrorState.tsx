@@ -34,7 +34,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
       <EmptyState
         illustration={satelliteAntenna}
         tone="neutral"
-        title="Not saved on this phone yet"
+        title="Not available offline"
         message={error.message}
       >
         {retryButton}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { NUTRIENT_LABELS, NUTRIENT_UNITS } from '@/shared/constants/labels';
 import { TONE_STYLES } from '@/shared/constants/tones';
+import { useIsCompactLayout } from '@/shared/hooks/useIsCompactLayout';
 import { formatAmount } from '@/shared/lib/formatting';
 import type { TrafficLight } from '@/shared/lib/generated';
 import { mergeClassNames } from '@/shared/lib/mergeClassNames';
@@ -11,6 +12,7 @@ import { describeTrafficLight, LEVEL_LABELS, LEVEL_TONES } from '../lib/trafficL
 import { TrafficLightDot } from './TrafficLightDot';
 
 function TrafficLightTile({ light }: { light: TrafficLight }) {
+  const isCompact = useIsCompactLayout();
   const { fillClassName, textClassName } = TONE_STYLES[LEVEL_TONES[light.level]];
 
   return (
@@ -30,7 +32,7 @@ function TrafficLightTile({ light }: { light: TrafficLight }) {
         </AppText>
         <TrafficLightDot level={light.level} size={20} />
       </View>
-      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+      <View className={isCompact ? 'flex-col' : 'flex-row flex-wrap items-baseline gap-x-1.5'}>
         <AppText className={mergeClassNames('font-sans-extrabold text-headline', textClassName)}>
           {formatAmount(light.value, NUTRIENT_UNITS[light.nutrient])}
         </AppText>

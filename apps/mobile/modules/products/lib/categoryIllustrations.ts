@@ -13,7 +13,6 @@ import chocolateBar from '@iconify-icons/fluent-emoji-flat/chocolate-bar';
 import cookedRice from '@iconify-icons/fluent-emoji-flat/cooked-rice';
 import cookie from '@iconify-icons/fluent-emoji-flat/cookie';
 import cooking from '@iconify-icons/fluent-emoji-flat/cooking';
-import cowFace from '@iconify-icons/fluent-emoji-flat/cow-face';
 import cupWithStraw from '@iconify-icons/fluent-emoji-flat/cup-with-straw';
 import cupcake from '@iconify-icons/fluent-emoji-flat/cupcake';
 import curryRice from '@iconify-icons/fluent-emoji-flat/curry-rice';
@@ -38,7 +37,6 @@ import redApple from '@iconify-icons/fluent-emoji-flat/red-apple';
 import riceCracker from '@iconify-icons/fluent-emoji-flat/rice-cracker';
 import salt from '@iconify-icons/fluent-emoji-flat/salt';
 import sandwich from '@iconify-icons/fluent-emoji-flat/sandwich';
-import sheafOfRice from '@iconify-icons/fluent-emoji-flat/sheaf-of-rice';
 import shoppingBags from '@iconify-icons/fluent-emoji-flat/shopping-bags';
 import spaghetti from '@iconify-icons/fluent-emoji-flat/spaghetti';
 
@@ -56,12 +54,12 @@ const { cream, peach, sky, mint, lilac } = colorTokens.tint;
 export const CATEGORY_ILLUSTRATIONS: Record<CategoryGroup, CategoryIllustration> = {
   Drinks: { source: cupWithStraw, backgroundColor: sky },
   'Coffee and tea': { source: hotBeverage, backgroundColor: cream },
-  Milk: { source: glassOfMilk, backgroundColor: sky },
-  Dairy: { source: cowFace, backgroundColor: mint },
+  Milk: { source: glassOfMilk, backgroundColor: cream },
+  Dairy: { source: glassOfMilk, backgroundColor: sky },
   Cheese: { source: cheeseWedge, backgroundColor: cream },
   Eggs: { source: cooking, backgroundColor: cream },
   Cereal: { source: bowlWithSpoon, backgroundColor: cream },
-  Bars: { source: sheafOfRice, backgroundColor: mint },
+  Bars: { source: chocolateBar, backgroundColor: cream },
   Bread: { source: bread, backgroundColor: cream },
   'Cakes and pastries': { source: cupcake, backgroundColor: lilac },
   Cookies: { source: cookie, backgroundColor: cream },

@@ -6,11 +6,22 @@ import { useOpenDietaryFilters } from '@/modules/filters/hooks/useOpenDietaryFil
 import { AddToListButton } from '@/modules/shopping-list/components/AddToListButton';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { formatCount } from '@/shared/lib/formatting';
+import { formatCount, formatList } from '@/shared/lib/formatting';
 import type { AlternativesResponse, ProductSummary } from '@/shared/lib/generated';
 import { navigateBack } from '@/shared/lib/navigateBack';
 
 const ALREADY_HEALTHIEST_TEXT = 'This is already among the healthiest in its category.';
+
+/** The lowest score in a category can still include red lights, which the text names. */
+function describeHealthiest({ category, trafficLights }: ProductSummary): string {
+  const text = `We found nothing in “${category}” with a lower score.`;
+  const redNutrients = trafficLights
+    .filter(({ level }) => level === 'red')
+    .map(({ nutrient }) => nutrient);
+  return redNutrients.length === 0
+    ? text
+    : `${text} It is still high in ${formatList(redNutrients)}.`;
+}
 
 interface NoAlternativesProps {
   original: ProductSummary;
@@ -28,7 +39,7 @@ export function NoAlternatives({
       <EmptyState
         illustration={trophy}
         title={ALREADY_HEALTHIEST_TEXT}
-        message={`We found nothing in “${original.category}” with a lower score.`}
+        message={describeHealthiest(original)}
       >
         <AddToListButton productId={original.id} />
       </EmptyState>
