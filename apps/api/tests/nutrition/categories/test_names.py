@@ -102,6 +102,10 @@ def test_brand_names_the_food_when_the_name_does_not():
     assert classify_name("Original, 12 fl oz", brand="Hilltop Cola") == "Soda"
 
 
+def test_brand_names_the_food_when_the_nutrients_rule_out_the_flavor():
+    assert classify_name("Cherry", brand="Hilltop Cola", energy_kcal=1) == "Soda"
+
+
 @pytest.mark.parametrize("name", ["CRÈME FRAÎCHE", "creme fraiche", "Creme-Fraiches"])
 def test_case_accents_and_plurals_are_ignored(name):
     assert classify_name(name) == "Sour cream and mascarpone"

@@ -46,16 +46,19 @@ def classify_product(label: ProductLabel) -> Category | None:
 
 
 def _parse_name(label: ProductLabel) -> tuple[list[str], NameNouns]:
+    """Return the words that describe the food, and the candidate head nouns among them."""
     words = split_words(label.name)
     brand_words = split_words(label.brand)
     if words[: len(brand_words)] == brand_words:
         words = words[len(brand_words) :]
     words = _remove_repeated_flavor(words)
     nouns = find_nouns(words)
-    if nouns.main or nouns.subordinate:
+    if _exclude_flavors(nouns.main):
         return words, nouns
-    # The brand can be the only description of the food, as in "Sprite, 12 fl oz".
+    # The brand can be the only description of the food, as in "Hilltop Cola, Cherry".
     brand_nouns = [noun for noun in find_nouns(brand_words).main if not (words and noun.is_flavor)]
+    if nouns.main or nouns.subordinate:
+        return words, NameNouns(nouns.main, nouns.subordinate + brand_nouns)
     return [*brand_words, SEPARATOR, *words], NameNouns(brand_nouns, [])
 
 

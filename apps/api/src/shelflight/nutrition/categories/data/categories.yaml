@@ -52,7 +52,7 @@ categories:
     Parmesan and grating cheese: { energy: [280, 600], protein: [15, 60], carbs: [0, 42], sodium_floor: 200 }
     Mozzarella and fresh cheese: { energy: [120, 450], protein: [10, 40], carbs: [0, 15], sodium_floor: 15 }
     American cheese: { energy: [115, 450], carbs: [0, 28], sodium_floor: 200 }
-    Cream cheese and spreads: { energy: [70, 520], carbs: [0, 30], energy_floor: 140, sodium_floor: 125 }
+    Cream cheese and spreads: { energy: [70, 520], carbs: [0, 30], energy_floor: 125, sodium_floor: 125 }
     Cottage cheese and ricotta: { energy: [55, 240], protein: [4, 20], carbs: [0, 18], sodium_floor: 15 }
     Feta, goat and blue cheese: { energy: [110, 480], protein: [7, 35], carbs: [0, 28], sodium_floor: 100 }
     Brie and soft cheese: { energy: [170, 480], protein: [7, 30], carbs: [0, 22], sodium_floor: 125 }
@@ -89,20 +89,20 @@ categories:
     Toaster pastries: { energy: [280, 460], sugar_floor: 6, sodium_floor: 50 }
     Pancakes and waffles: { energy: [130, 520], carbs: [15, 80], sodium_floor: 50 }
   Cookies:
-    Cookies: { energy: [270, 640], sugar_floor: 5.1 }
+    Cookies: { energy: [255, 640], sugar_floor: 5.1 }
   Crackers:
-    Crackers: { energy: [280, 640], protein: [2, 45] }
+    Crackers: { energy: [245, 640], protein: [2, 45] }
     Crispbread and rice cakes: { energy: [230, 560] }
   Snacks:
     Potato chips: { energy: [330, 640], carbs: [35, 90], sodium_floor: 50 }
     Tortilla chips: { energy: [350, 620], carbs: [35, 90], sodium_floor: 10 }
-    Vegetable and grain chips: { energy: [300, 660] }
+    Vegetable and grain chips: { energy: [280, 660] }
     Puffed snacks: { energy: [330, 680], carbs: [15, 100], sodium_floor: 10 }
     Pretzels: { energy: [300, 560], carbs: [45, 95], sodium_floor: 150 }
     Popcorn: { energy: [280, 680], carbs: [28, 100], sugar: [0, 70] }
     Popcorn kernels: { energy: [260, 430], fat: [0, 6], sugar: [0, 4], sodium: [0, 30] }
     Snack mixes: { energy: [330, 650], sodium_floor: 10 }
-    Roasted beans and corn: { energy: [340, 580], fat: [5, 40] }
+    Roasted beans and corn: { energy: [310, 600], fat: [5, 45] }
     Pork rinds and cheese crisps: { energy: [440, 720], protein: [28, 80], carbs: [0, 22], sodium_floor: 200 }
     Seaweed snacks: { energy: [150, 800] }
     Jerky and meat sticks: { energy: [105, 620], protein: [3, 85], carbs: [0, 54], sodium_floor: 250 }
@@ -117,16 +117,16 @@ categories:
     Trail mix: { energy: [320, 700], fat: [5, 62], sugar: [1, 75] }
   Candy:
     Gummy and chewy candy: { energy: [100, 480], fat: [0, 12], carbs: [40, 105], sugar_floor: 15 }
-    Caramels, toffee and fudge: { energy: [280, 640], sugar_floor: 10 }
+    Caramels, toffee and fudge: { energy: [280, 640], carbs: [35, 105], sugar_floor: 10 }
     Marshmallows: { energy: [200, 480], carbs: [55, 105], sugar_floor: 15 }
-    Hard and novelty candy: { energy: [100, 600], carbs: [30, 105], sugar_floor: 15 }
+    Hard and novelty candy: { energy: [100, 560], fat: [0, 12], carbs: [30, 105], sugar_floor: 15 }
     Fruit snacks: { energy: [180, 430], carbs: [50, 100], sugar_floor: 23 }
     Mints: { energy: [0, 520], fat: [0, 12] }
     Chewing gum: { energy: [0, 500] }
   Chocolate:
     Dark chocolate: { energy: [330, 700], fat: [18, 65] }
     Milk and white chocolate: { energy: [350, 680], fat: [18, 55], sugar_floor: 23 }
-    Chocolate candy: { energy: [300, 700], fat: [5, 60], sugar_floor: 10 }
+    Chocolate candy: { energy: [270, 700], fat: [5, 60], sugar_floor: 10 }
     Coated nuts, fruit and pretzels: { energy: [330, 680], fat: [7, 58], sugar_floor: 5.1 }
   Frozen desserts:
     Ice cream: { energy: [50, 400], carbs: [5, 55], sugar_floor: 3 }
@@ -144,9 +144,9 @@ categories:
     Dried fruit: { energy: [150, 430], fat: [0, 13], carbs: [35, 100], sugar_floor: 16 }
     Fruit chips: { energy: [280, 720], sugar_floor: 3 }
   Vegetables:
-    Corn: { energy: [35, 170], carbs: [7, 36] }
+    Corn: { energy: [25, 170], carbs: [5, 36] }
     Green beans and asparagus: { energy: [8, 100] }
-    Peas: { energy: [28, 170], sugar_floor: 0.5 }
+    Peas: { energy: [24, 170], sugar_floor: 0.5 }
     Carrots and beets: { energy: [15, 110], sugar_floor: 1 }
     Broccoli and cooking greens: { energy: [10, 130] }
     Mushrooms: { energy: [7, 90] }
@@ -187,7 +187,8 @@ categories:
   Meals:
     Pasta meals: { energy: [55, 270], sodium_floor: 60 }
     Rice and noodle meals: { energy: [50, 270], sodium_floor: 50 }
-    Meat and seafood meals: { energy: [50, 330], protein: [2.5, 30], carbs: [3, 50], sodium_floor: 60 }
+    Meat and poultry meals: { energy: [50, 330], protein: [2.5, 30], carbs: [3, 50], sodium_floor: 60 }
+    Seafood meals: { energy: [50, 330], carbs: [2, 50], sodium_floor: 60 }
     Vegetable and grain meals: { energy: [40, 300], carbs: [3, 50], sodium_floor: 50 }
     Burritos and Mexican meals: { energy: [70, 360], carbs: [5, 48], sodium_floor: 50 }
     Savory pies: { energy: [70, 440], sodium_floor: 60 }
@@ -251,7 +252,7 @@ categories:
     Ketchup: { energy: [20, 200], sugar_floor: 5.1, sodium_floor: 100 }
     Mustard: { energy: [0, 450], sodium_floor: 125 }
     Mayonnaise and sandwich sauce: { energy: [60, 860], protein: [0, 8], sodium_floor: 100 }
-    Creamy dressing: { energy: [0, 720], sodium_floor: 100 }
+    Creamy dressing: { energy: [0, 720], protein: [0, 12], sodium_floor: 100 }
     Vinaigrette: { energy: [0, 720], sodium_floor: 20 }
     Cocktail sauce and horseradish: { energy: [0, 450], sodium_floor: 20 }
     Vinegar: { energy: [0, 340], fat: [0, 1] }
@@ -266,7 +267,7 @@ categories:
     Pickles: { energy: [0, 190], fat: [0, 3], sodium_floor: 100 }
     Olives: { energy: [60, 460], fat: [4, 48], sodium_floor: 200 }
     Pickled peppers: { energy: [0, 250], sodium_floor: 20 }
-    Pickled vegetables: { energy: [0, 330], sodium_floor: 30 }
+    Pickled vegetables: { energy: [0, 330], protein: [0, 10], sodium_floor: 30 }
     Relish: { energy: [0, 240], sodium_floor: 30 }
     Chutney and cranberry sauce: { energy: [15, 340] }
     Tapenade and bruschetta: { energy: [20, 600], carbs: [0, 40], sodium_floor: 60 }
@@ -296,6 +297,7 @@ categories:
     Pie crusts and pastry dough: { energy: [220, 580], carbs: [25, 80] }
     Ice cream cones: { energy: [330, 520], carbs: [68, 100] }
     Pie filling and fruit topping: { energy: [25, 400], sugar_floor: 5.1 }
+    Cocktail cherries: { energy: [90, 400], fat: [0, 2], sugar_floor: 15 }
     Frosting: { energy: [230, 600], sugar_floor: 23 }
     Sprinkles and decorations: { energy: [250, 640], carbs: [55, 110], protein: [0, 12], sugar_floor: 23 }
     Baking chocolate and chips: { energy: [280, 720], fat: [14, 62] }
@@ -501,6 +503,8 @@ families:
       - category: Fruit drinks and lemonade
         keywords: cocktail, drink, diet, light, aloe, beverage, nectar
       - category: Fruit juice and smoothies
+      - category: Fruit drinks and lemonade
+        keywords: zero, low calorie, unsweetened, sugar free, infusion, infused
       - category: Juice concentrate
         nouns: frozen concentrate, juice concentrate, fruit concentrate
         keywords: concentrate, concentrated, frozen
@@ -594,8 +598,7 @@ families:
         flavors: buttermilk
         keywords: cultured, fermented
       - category: Protein shakes
-        keywords: protein
-        unless: whole milk, fat milk, free milk, skim milk, lowfat milk, filtered milk
+        keywords: protein shake, protein drink, protein beverage, plus protein
       - category: Flavored milk and eggnog
         keywords: chocolate, strawberry, vanilla, banana, flavored, flavoured, coffee, choco, cocoa,
           mocha, caramel, cookie, orange, maple, cinnamon, mint, pumpkin, horchata, berry, mango,
@@ -627,6 +630,7 @@ families:
     rules:
       - category: Whipped topping
   - flavors: cream
+    unless: ready to drink
     rules:
       - category: Sour cream and mascarpone
         nouns: creme fraiche, crema, labneh, labne
@@ -658,6 +662,7 @@ families:
         keywords: *dairy_free
       - category: Ice cream bars and sandwiches
         keywords: cream bar, dessert bar, fudge bar, gelato bar, sandwich, cone, mochi
+        unless: sandwich cookie
       - category: Sorbet and ice pops
         keywords: pop, lolly, slush
       - category: Ice cream bars and sandwiches
@@ -681,7 +686,7 @@ families:
         flavors: mascarpone
       - category: Cottage cheese and ricotta
         flavors: ricotta, requeson
-        keywords: farmer, twarog
+        keywords: farmer, twarog, fromage blanc, quark
       - category: Cream cheese and spreads
         nouns: cheese spread, cheddar spread, pimento spread, cheese ball, fondue
         keywords: spread, spreadable, pimento, cold pack, pub cheese
@@ -737,6 +742,8 @@ families:
     rules:
       - category: Jerky and meat sticks
         keywords: beef, chicken, bison, venison, turkey, pork
+      - category: Fruit snacks
+        keywords: fruit snack, energy chew, gummy
       - category: Protein bars
         keywords: protein, meal, whey, yogurt bar
       - category: Granola bars
@@ -959,6 +966,7 @@ families:
       - category: Baking chocolate and chips
   - nouns: chip, crisps, veggie straws, veggie sticks, potato sticks, tortilla strips, totopos,
       tortilla rounds, poppadom, papadum, tostones, plantain strips
+    unless: confection
     rules:
       - category: Pork rinds and cheese crisps
         keywords: cheese, parmesan, cheddar
@@ -1136,6 +1144,10 @@ families:
       - category: Mints
         keywords: mint, peppermint
       - category: Hard and novelty candy
+      - category: Caramels, toffee and fudge
+        keywords: taffy, chew, chewy, milk, coconut, sesame, peanut
+      - category: Chocolate candy
+        keywords: confection
 
   # Desserts
   - nouns: pudding, flan, mousse, creme brulee, panna cotta, trifle, pudding snack
@@ -1329,9 +1341,11 @@ families:
       - category: Rice and noodle meals
         keywords: rice, noodle, mein, pad thai, biryani, paella, jambalaya, curry, masala, teriyaki,
           korma
-      - category: Meat and seafood meals
-        keywords: shrimp, salmon, fish, tuna, seafood, cod, crab, lobster, prawn, tilapia, chicken,
-          beef, pork, turkey, steak, meatloaf, meat, meatball, sausage, lamb, rib, ham, duck
+      - category: Seafood meals
+        keywords: shrimp, salmon, fish, tuna, seafood, cod, crab, lobster, prawn, tilapia
+      - category: Meat and poultry meals
+        keywords: chicken, beef, pork, turkey, steak, meatloaf, meat, meatball, sausage, lamb, rib,
+          ham, duck, tso, tsos, brisket, bacon, veal
       - category: Mixed vegetables
         keywords: stir fry
       - category: Potato and vegetable sides
@@ -1520,7 +1534,7 @@ families:
       - category: Raw chicken and turkey
       - category: Breaded chicken and wings
         keywords: strip, bite, chunk, breast, fillet, filet
-      - category: Meat and seafood meals
+      - category: Meat and poultry meals
   - flavors: beef, steak, lamb, veal, bison, venison, brisket, sirloin, ribeye, chuck, pork, rib,
       sparerib, tenderloin, loin, chop, carnitas, barbacoa, mince, filet mignon, pot roast, meat,
       oxtail, roast, elk, ground round, london broil
@@ -1540,7 +1554,7 @@ families:
       - category: Beef, pork and lamb cuts
       - category: Barbecue and cooked meats
         keywords: chicken fried
-      - category: Meat and seafood meals
+      - category: Meat and poultry meals
 
   # Sauces, condiments and dips
   - nouns: ketchup, catsup
@@ -1758,12 +1772,13 @@ families:
           fig, grape, orange, apple, plum, mango, berry, date
       - category: Margarine and spreads
       - category: Nut and seed butters
+        keywords: nut, almond, cashew, pistachio, walnut, pecan, seed, sesame, coconut, soy
   - nouns: cooking spray, oil spray, baking spray, stick spray, spray oil
     flavors: spray
     rules:
       - category: Cooking oils and fats
-  - nouns: ghee, lard, shortening, tallow, duck fat, clarified butter, pork fat, beef fat, dripping,
-      goose fat, manteca
+  - nouns: ghee, lard, shortening, tallow, duck fat, clarified butter, pork fat, beef fat,
+      chicken fat, dripping, goose fat, manteca
     rules:
       - category: Cooking oils and fats
   - flavors: oil, olive oil
@@ -1837,7 +1852,7 @@ families:
       - category: Pie filling and fruit topping
   - nouns: maraschino, maraschino cherry, cocktail cherry, glace cherry, candied cherry
     rules:
-      - category: Pie filling and fruit topping
+      - category: Cocktail cherries
   - nouns: frosting, icing, fondant
     flavors: buttercream
     rules:
@@ -1896,12 +1911,15 @@ families:
       cannellini, field pea, crowder pea, blackeyed pea, legume, pulses
     rules:
       - category: Green beans and asparagus
-        flavors: green bean, wax bean, string bean, haricots verts, italian bean, runner bean
+        flavors: green bean, wax bean, string bean, haricots verts, italian bean, runner bean,
+          french bean
       - category: Canned beans
         keywords: refried, refritos
       - category: Baked beans
         keywords: baked, pork beans, bbq, barbecue, grillin, brown sugar
       - category: Canned beans
+      - category: Green beans and asparagus
+        keywords: green, yellow, cut, snipped
       - category: Roasted beans and corn
         keywords: roasted, crunchy, crispy, snack, salt, salted
       - category: Dried beans and lentils
@@ -1952,7 +1970,7 @@ families:
       - category: Appetizers
         keywords: breaded, battered, stuffed, tempura
       - category: Roasted beans and corn
-        keywords: wasabi, roasted corn, toasted corn, crunchy, fried
+        keywords: wasabi, roasted corn, toasted corn, crunchy, fried, dry roasted, roasted salted
       - category: Dried tomatoes and vegetables
         keywords: dried, dehydrated
       - category: Snack packs
@@ -1970,8 +1988,9 @@ families:
         flavors: broccoli, cauliflower, brussels sprout, brussel sprout, broccolini
       - category: Other vegetables
         flavors: okra, cabbage, celery, cucumber, eggplant, radish, turnip, parsnip, rutabaga,
-          bamboo, sprout, water chestnut, baby corn, yuca, cassava, leek, jicama, nopalitos,
-          bok choy, pak choi, plantain, bean sprout, rhubarb, tomatillo, hominy
+          bamboo, sprout, water chestnut, baby corn, young corn, baby sweet corn, yuca, cassava,
+          leek, jicama, nopalitos, bok choy, pak choi, plantain, bean sprout, rhubarb, tomatillo,
+          hominy
       - category: Corn
         flavors: corn, sweetcorn
       - category: Peas
