@@ -79,7 +79,8 @@ test('a swipe reveals the button that deletes an item', async ({ page }) => {
   await page.goto('/list');
 
   await swipeLeft(page.getByText(product.name));
-  await page.getByRole('button', { name: `Delete ${product.name}` }).tap();
+  // Chromium may treat a tap that follows a swipe as stopping the fling, so click instead.
+  await page.getByRole('button', { name: `Delete ${product.name}` }).click();
 
   await expect(page.getByText('Your list is empty')).toBeVisible();
   await expect.poll(() => getServerItems(member)).toEqual([]);

@@ -1,10 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { FakeApi, FakeApiError } from '@/test/FakeApi';
 import { buildProduct, buildProductSummary, buildSearchPage, buildUser } from '@/test/fixtures';
 import { pressButton } from '@/test/interactions';
 import { advanceTime, renderApp } from '@/test/renderApp';
+import { submitSearch } from '@/test/searchInteractions';
 import { addShoppingListRoutes, buildListItem } from '@/test/shoppingListRoutes';
 
 const PRODUCT_URL = '/product/clusters';
@@ -23,9 +24,7 @@ function createCatalogApi() {
 }
 
 async function browseToAlternatives() {
-  await userEvent.type(await screen.findByPlaceholderText('Food, brand or ingredient'), 'cereal', {
-    submitEditing: true,
-  });
+  await submitSearch('cereal');
   await pressButton(/Honey Clusters/);
   await pressButton(/See healthier options/);
   return screen.findByText('Plain Oats');

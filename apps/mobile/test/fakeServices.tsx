@@ -1,5 +1,4 @@
-import { Button } from 'react-native';
-
+import { Button } from '@/shared/components/Button';
 import type {
   CredentialRequest,
   PlatformServices,
@@ -26,7 +25,7 @@ export function createFakeServices(requestCredential: CredentialRequest): Platfo
     apiUrl: 'https://api.shelflight.test',
     tokenStorage: createFakeTokenStorage(null),
     SignInButton: ({ onPress }) => (
-      <Button title="Platform sign-in" onPress={() => onPress(requestCredential)} />
+      <Button label="Platform sign-in" onPress={() => onPress(requestCredential)} />
     ),
     camera: createFakeCamera(),
     reportError: jest.fn(),

@@ -1,3 +1,4 @@
+import { EMPTY_FILTERS } from '@/modules/filters/lib/searchFilters';
 import type {
   NutrientTable,
   ProductResponse,
@@ -90,16 +91,7 @@ export function buildPage<Item>(items: Item[], { page = 1, hasNextPage = false }
 export function buildSearchPage(items: ProductSummary[]): SearchPage {
   return {
     ...buildPage(items),
-    appliedFilters: {
-      exclude: [],
-      diet: [],
-      tags: [],
-      proteinMin: null,
-      sugarMax: null,
-      sodiumMax: null,
-      include: [],
-      omit: [],
-    },
+    appliedFilters: EMPTY_FILTERS,
     correctedQuery: null,
     keywords: '',
   };

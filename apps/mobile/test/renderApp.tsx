@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import type { UserResponse } from '@/shared/lib/generated';
@@ -11,6 +11,7 @@ import { AppProviders } from '@/shell/AppProviders';
 
 import { FakeApi, type NetworkState } from './FakeApi';
 import { createFakeServices } from './fakeServices';
+import { pressButton } from './interactions';
 import { resetAllStores } from './zustandMock';
 
 /** Covers the query persister's throttle of one second. */
@@ -97,7 +98,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     async signIn(account: UserResponse) {
       if (!api.users.has(account.id)) api.users.set(account.id, account);
       requestCredential.mockResolvedValueOnce({ provider: 'apple', identityToken: account.id });
-      await userEvent.press(await screen.findByRole('button', { name: /Platform sign-in/i }));
+      await pressButton('Platform sign-in');
       await advanceTime(0);
     },
 

@@ -6,8 +6,6 @@ import { buildUser } from '@/test/fixtures';
 import { pressButton } from '@/test/interactions';
 import { advanceTime, readStorage, renderApp } from '@/test/renderApp';
 
-const PLATFORM_BUTTON = /Platform sign-in/i;
-
 async function openSignIn() {
   const api = new FakeApi();
   const services = { tokenStorage: createFakeTokenStorage(null), reportError: jest.fn() };
@@ -48,7 +46,7 @@ test('a refused identity token shows the failure message', async () => {
   const { app } = await openSignIn();
   app.requestCredential.mockResolvedValue({ provider: 'apple', identityToken: 'unknown' });
 
-  await pressButton(PLATFORM_BUTTON);
+  await pressButton('Platform sign-in');
 
   expect(await screen.findByText('Sign-in failed, try again')).toBeVisible();
 });
@@ -58,7 +56,7 @@ test("a provider's error is reported, and shown as the failure message", async (
   const providerError = new Error('DEVELOPER_ERROR');
   app.requestCredential.mockRejectedValue(providerError);
 
-  await pressButton(PLATFORM_BUTTON);
+  await pressButton('Platform sign-in');
 
   expect(await screen.findByText('Sign-in failed, try again')).toBeVisible();
   expect(reportError).toHaveBeenCalledWith(providerError);
@@ -68,7 +66,7 @@ test("dismissing the provider's dialog stays on Sign-in with no error", async ()
   const { app } = await openSignIn();
   app.requestCredential.mockResolvedValue(null);
 
-  await pressButton(PLATFORM_BUTTON);
+  await pressButton('Platform sign-in');
   await advanceTime(100);
 
   expect(app.getPathname()).toBe('/sign-in');

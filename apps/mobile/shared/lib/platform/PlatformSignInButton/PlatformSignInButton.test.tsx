@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import type { ComponentType } from 'react';
-import { Button, Platform } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
 
 import { pressButton } from '@/test/interactions';
@@ -12,7 +12,7 @@ import { AppleButton } from './AppleButton';
 import { GoogleButton } from './GoogleButton';
 
 function MockNativeButton({ onPress }: { onPress: () => void }) {
-  return <Button title="Native button" onPress={onPress} />;
+  return <Pressable role="button" aria-label="Native button" onPress={onPress} />;
 }
 
 jest.mock('expo-apple-authentication', () => ({
@@ -49,7 +49,7 @@ const googleModule = NitroModules.createHybridObject('NitroGoogleSignin') as unk
 async function requestCredential(SignInButton: ComponentType<SignInButtonProps>) {
   const onPress = jest.fn();
   await render(<SignInButton onPress={onPress} />);
-  await pressButton(/Native button/i);
+  await pressButton('Native button');
   return onPress.mock.lastCall[0]();
 }
 
