@@ -10,6 +10,10 @@ from shelflight.search.schemas import SearchFilters
 from shelflight.search.terms import extract_terms
 
 _GROUPS_BY_TERMS = {extract_terms(group): group for group in CategoryGroup}
+_CATEGORY_NAMES_BY_GROUP = {
+    group: [category.name for category in list_categories() if category.group is group]
+    for group in CategoryGroup
+}
 
 
 @dataclass(frozen=True)
@@ -25,7 +29,7 @@ def find_food_categories(food_name: str, filters: SearchFilters) -> list[FoodCat
     terms = extract_terms(food_name)
     category = _classify_food(food_name, filters)
     if named_group := _GROUPS_BY_TERMS.get(terms) or _GROUPS_BY_TERMS.get(terms[-1:]):
-        whole_group = FoodCategories(_list_category_names(named_group), holds_only_food=True)
+        whole_group = FoodCategories(_CATEGORY_NAMES_BY_GROUP[named_group], holds_only_food=True)
         # "Milk" means "Dairy milk" before other milks, but no category stands for "drinks".
         if category and extract_terms(category.name)[-1:] == terms[-1:]:
             return [_describe_category(category), whole_group]
@@ -33,15 +37,15 @@ def find_food_categories(food_name: str, filters: SearchFilters) -> list[FoodCat
             return [whole_group]
     if category is None:
         return []
-    related_names = _list_category_names(category.group)
+    related_names = _CATEGORY_NAMES_BY_GROUP[category.group]
     return [_describe_category(category), FoodCategories(related_names, holds_only_food=False)]
 
 
 def ends_with_compound_noun(food_name: str) -> bool:
-    """Return whether the last two words name another food than the last does: "soy sauce"."""
-    words = food_name.split()
-    head_category = _classify_words(words[-1:])
-    return head_category is not None and _classify_words(words[-2:]) != head_category
+    """Return whether the last two words name a food that neither names alone: "soy sauce"."""
+    last_words = food_name.split()[-2:]
+    category = _classify_words(last_words)
+    return category is not None and all(_classify_words([word]) != category for word in last_words)
 
 
 def _classify_food(food_name: str, filters: SearchFilters) -> Category | None:
@@ -56,7 +60,3 @@ def _classify_words(words: list[str]) -> Category | None:
 
 def _describe_category(category: Category) -> FoodCategories:
     return FoodCategories([category.name], holds_only_food=" and " not in category.name)
-
-
-def _list_category_names(group: CategoryGroup) -> list[str]:
-    return [category.name for category in list_categories() if category.group is group]
