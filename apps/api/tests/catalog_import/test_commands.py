@@ -1,30 +1,19 @@
 import os
 import signal
 import subprocess
-import sys
-import time
-from pathlib import Path
 
 import psycopg
 import pytest
 from typer.testing import CliRunner
 
-from shelflight.cli import app
+from shelflight.__main__ import app
 from tests.catalog_import.source_files import (
     OTHER_BARCODE,
     remove_last_bytes,
     write_dump,
     write_usda_directory,
 )
-
-TIMEOUT_SECONDS = 60
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"Timed out after {TIMEOUT_SECONDS} s"
-        time.sleep(0.05)
+from tests.support.server_process import CLI_COMMAND, TIMEOUT_SECONDS, wait_until
 
 
 def read_catalog(connection):
@@ -63,12 +52,11 @@ def next_release(run_import, tmp_path):
 @pytest.fixture
 def blocked_importer(isolated_database_url, connection, next_release):
     """An importer process that has written its rows and waits for a lock before it commits."""
-    executable = Path(sys.executable).with_name("shelflight")
     environment = os.environ | {"DATABASE_URL": isolated_database_url, "PGAPPNAME": "importer"}
     with psycopg.connect(isolated_database_url) as lock_holder:
         # This mode allows writes and blocks the ANALYZE that follows them.
         lock_holder.execute("LOCK products IN SHARE UPDATE EXCLUSIVE MODE")
-        command = [executable, "catalog", "import", "usda", next_release]
+        command = [*CLI_COMMAND, "catalog", "import", "usda", next_release]
         with subprocess.Popen(command, env=environment, stderr=subprocess.PIPE) as process:
             try:
                 wait_until(lambda: has_session(connection, "wait_event_type = 'Lock'"))

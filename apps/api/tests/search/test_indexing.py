@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import delete, func, select, text
 from typer.testing import CliRunner
 
-from shelflight.cli import app as cli_app
+from shelflight.__main__ import app as cli_app
 from shelflight.core.commands import open_command_session
 from shelflight.models.product import Product, ProductStatus
 from shelflight.models.search_entry import SearchEntry

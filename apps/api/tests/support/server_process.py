@@ -3,11 +3,10 @@ import socket
 import subprocess
 import sys
 import time
-from pathlib import Path
 
 import httpx2
 
-CLI_PATH = Path(sys.executable).with_name("shelflight")
+CLI_COMMAND = [sys.executable, "-m", "shelflight"]
 TIMEOUT_SECONDS = 60
 
 
@@ -42,7 +41,7 @@ class ServerProcess:
     def start(self):
         with self.log_path.open("a") as log_file:
             self.process = subprocess.Popen(
-                [CLI_PATH, "serve"], env=self.environment, stdout=log_file, stderr=log_file
+                [*CLI_COMMAND, "serve"], env=self.environment, stdout=log_file, stderr=log_file
             )
         wait_until(self.is_ready)
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 from typer.testing import CliRunner
 
-from shelflight import cli
+from shelflight.__main__ import app as cli_app
 from tests.support.accounts import create_account
 from tests.support.photos import upload_photo
 from tests.support.requests import create_request
@@ -13,7 +13,7 @@ DELETE_ALL_UNATTACHED = "media delete-unattached --min-age-hours 0"
 
 @pytest.fixture
 def run_command(server):
-    return lambda command: CliRunner().invoke(cli.app, command, env=server.environment)
+    return lambda command: CliRunner().invoke(cli_app, command, env=server.environment)
 
 
 def has_photo_file(server, key):

@@ -12,7 +12,7 @@ from shelflight.catalog_import.errors import CatalogImportError
 from shelflight.catalog_import.product_rows import ProductBatch, derive_stored_records
 from shelflight.catalog_import.product_writer import write_products
 from shelflight.catalog_import.records import ProductRecord, has_oversized_text
-from shelflight.catalog_import.worker_pool import BatchMapper, create_worker_pool, map_in_pool
+from shelflight.core.worker_pool import BatchMapper, create_worker_pool, map_in_pool
 from shelflight.nutrition.enums import DataSource
 
 DERIVATION_BATCH_SIZE = 2000
@@ -61,7 +61,7 @@ def _derive_products(context: ImportContext, product_count: int) -> None:
         )
         record_groups = record_store.iterate_record_groups(context.session, DERIVATION_BATCH_SIZE)
         batches = map_batches(derive_stored_records, record_groups)
-        write_products(context, _track_batches(context, batches, product_count))
+        write_products(context, _track_batches(context, batches, product_count), map_batches)
 
 
 def _prepare_transaction(session: Session) -> None:

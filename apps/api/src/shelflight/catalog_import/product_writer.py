@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from shelflight.catalog_import.context import ImportContext
 from shelflight.catalog_import.product_rows import ProductBatch
 from shelflight.catalog_import.staging import analyze_table, define_staging_table, stage_rows
+from shelflight.core.worker_pool import BatchMapper
 from shelflight.models.product import Product, ProductStatus
 from shelflight.search.indexing import index_products
 
@@ -21,7 +22,9 @@ _STAGED = define_staging_table(
 )
 
 
-def write_products(context: ImportContext, batches: Iterable[ProductBatch]) -> None:
+def write_products(
+    context: ImportContext, batches: Iterable[ProductBatch], map_batches: BatchMapper = map
+) -> None:
     """Insert the new products, update those that changed, and index both for search."""
     session, summary = context.session, context.summary
     row_count = stage_rows(session, _STAGED, _iterate_rows(context, batches))
@@ -32,7 +35,7 @@ def write_products(context: ImportContext, batches: Iterable[ProductBatch]) -> N
         summary.imported_count = _insert_new_products(session, timestamp)
         analyze_table(session, Product.__tablename__)
     with context.show_step("Indexing for search"):
-        index_products(session, Product.updated_at == timestamp)
+        index_products(session, Product.updated_at == timestamp, map_batches)
     context.count_skipped_rows("edited by a curator", curated_count)
     context.count_skipped_rows("discontinued", discontinued_count)
     written_count = summary.updated_count + summary.imported_count

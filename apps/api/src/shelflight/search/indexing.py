@@ -2,25 +2,34 @@
 
 from collections import Counter
 from collections.abc import Iterator
-from typing import Any, cast
+from operator import itemgetter
+from typing import NamedTuple
 
-from psycopg import Connection
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import Session
 
+from shelflight.core.bulk_copy import copy_rows
+from shelflight.core.worker_pool import BatchMapper
+from shelflight.models.base import Base
 from shelflight.models.product import IS_LISTED, Product
 from shelflight.models.search_entry import SearchEntry
 from shelflight.search.entries import IndexedProduct, build_entry_columns, get_searchable_texts
 from shelflight.search.terms import TOKEN_PATTERN
 from shelflight.search.vocabulary import add_words
 
-BATCH_SIZE = 5000
+BATCH_SIZE = 2000
 
-_COLUMN_NAMES = SearchEntry.__table__.columns.keys()
-_COPY_STATEMENT = f"COPY {SearchEntry.__tablename__} ({', '.join(_COLUMN_NAMES)}) FROM STDIN"
+_ENTRY_TABLE = Base.metadata.tables[SearchEntry.__tablename__]
 
 
-def index_products(session: Session, condition: ColumnElement[bool]) -> None:
+class _EntryBatch(NamedTuple):
+    rows: list[tuple[object, ...]]
+    token_counts: Counter[str]
+
+
+def index_products(
+    session: Session, condition: ColumnElement[bool], map_batches: BatchMapper = map
+) -> None:
     """Replace the entries of the products that meet `condition`. Unlisted ones get no entry.
 
     Call it in the transaction that wrote those products, whose row locks keep other writers out.
@@ -30,8 +39,9 @@ def index_products(session: Session, condition: ColumnElement[bool]) -> None:
         execution_options={"synchronize_session": False},
     )
     token_counts: Counter[str] = Counter()
-    for products in _iterate_batches(session, condition):
-        _copy_entries(session, products, token_counts)
+    for batch in map_batches(_build_entry_batch, _iterate_batches(session, condition)):
+        copy_rows(session, _ENTRY_TABLE, batch.rows)
+        token_counts.update(batch.token_counts)
     add_words(session, token_counts)
 
 
@@ -49,13 +59,10 @@ def _iterate_batches(
         yield [IndexedProduct(*row) for row in rows]
 
 
-def _copy_entries(
-    session: Session, products: list[IndexedProduct], token_counts: Counter[str]
-) -> None:
-    connection = cast(Connection[Any], session.connection().connection.driver_connection)
-    with connection.cursor() as cursor, cursor.copy(_COPY_STATEMENT) as copy:
-        for product in products:
-            columns = build_entry_columns(product)
-            copy.write_row([columns[name] for name in _COLUMN_NAMES])
-            text = " ".join(get_searchable_texts(product).values())
-            token_counts.update(TOKEN_PATTERN.findall(text))
+def _build_entry_batch(products: list[IndexedProduct]) -> _EntryBatch:
+    select_values = itemgetter(*_ENTRY_TABLE.c.keys())
+    text = " ".join(text for product in products for text in get_searchable_texts(product).values())
+    return _EntryBatch(
+        rows=[select_values(build_entry_columns(product)) for product in products],
+        token_counts=Counter(TOKEN_PATTERN.findall(text)),
+    )

@@ -1,7 +1,7 @@
 """Conversion of text to search terms, for both products and queries.
 
 Terms are stored in the search index: after changing this module or data/spellings.yaml, run
-`shelflight search reindex`.
+`npm run cli -- search reindex`.
 """
 
 import re

@@ -31,3 +31,7 @@ def export_openapi(output_path: Path) -> None:
     settings = Settings(database_url="postgresql://")
     document = create_app(settings, create_identity_verifier(settings)).openapi()
     output_path.write_text(json.dumps(document, indent=2) + "\n", encoding="utf-8")
+
+
+if __name__ == "__main__":
+    app(prog_name="shelflight")

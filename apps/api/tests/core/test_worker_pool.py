@@ -2,11 +2,11 @@ import itertools
 import subprocess
 import sys
 
-from shelflight.catalog_import.worker_pool import create_worker_pool, map_in_pool
+from shelflight.core.worker_pool import create_worker_pool, map_in_pool
 
 ENDLESS_PROGRAM = """
 import itertools, time
-from shelflight.catalog_import.worker_pool import create_worker_pool, map_in_pool
+from shelflight.core.worker_pool import create_worker_pool, map_in_pool
 for _ in map_in_pool(create_worker_pool(), time.sleep, itertools.repeat(0.1)):
     print("running", flush=True)
 """
