@@ -31,9 +31,8 @@ const servers: PlaywrightTestConfig['webServer'] = [
   },
   {
     name: 'App',
-    cwd: 'dev',
     // Metro's cache ignores environment variables, so --clear is what applies the API address.
-    command: `npx expo export --platform web --clear && npx serve dist --single --no-clipboard --listen ${APP_PORT}`,
+    command: `npx expo export --clear --platform web dev && npx serve dev/dist --single --no-clipboard --listen ${APP_PORT}`,
     env: { EXPO_PUBLIC_API_URL: apiUrl, NO_UPDATE_CHECK: '1' },
     url: appUrl,
     timeout: 600_000,

@@ -48,7 +48,7 @@ export async function renderEditor(overrides: Partial<EditableProduct> = {}) {
   api.addRoute('GET /categories', () => ({ items: CATEGORIES }));
   const user = buildUser({ role: 'curator' });
   const app = await renderApp({ api, user, url: `/curator/products/${product.id}` });
-  await screen.findByText('Shoppers will see');
+  await screen.findAllByText('Shoppers will see');
   return { api, app, product, user };
 }
 

@@ -37,6 +37,13 @@ export async function readStorage(delayMs = CACHE_WRITE_DELAY_MS) {
   return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) as [string, string][];
 }
 
+/** Keeps the current time, which `clearAllTimers` would set back. */
+function discardTimers() {
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
+}
+
 /** Puts memory in the state of a new process, on a device that has stored `entries`. */
 async function resetProcess(entries: [string, string][]) {
   resetAllStores();
@@ -106,7 +113,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     async restart(initialUrl = url, { delayMs = CACHE_WRITE_DELAY_MS } = {}) {
       const entries = await readStorage(delayMs);
       await view.unmount();
-      jest.clearAllTimers();
+      discardTimers();
       await resetProcess(entries);
       view = await launchApp(services, initialUrl);
     },

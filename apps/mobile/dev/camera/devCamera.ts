@@ -1,10 +1,10 @@
-import axios from 'axios';
 import { Asset } from 'expo-asset';
 
-import type { Camera, CaptureResult, UploadFile } from '@/shared/lib/platform/camera';
+import type { Camera, CaptureResult } from '@/shared/lib/platform/camera';
 import { resizePhoto } from '@/shared/lib/platform/resizePhoto';
 
 import { createOptionPrompt } from './createOptionPrompt';
+import { createUploadFile } from './createUploadFile';
 
 const promptForPermission = createOptionPrompt({
   sheetId: 'devCameraPermission',
@@ -44,12 +44,6 @@ async function takePhoto(): Promise<CaptureResult> {
 
   const asset = await Asset.fromModule(assetModule).downloadAsync();
   return { status: 'captured', uri: await resizePhoto(asset.localUri ?? asset.uri) };
-}
-
-/** Returns a Blob, which a browser's `FormData` needs, with the fields that React Native's reads. */
-async function createUploadFile(uri: string): Promise<UploadFile> {
-  const { data: blob } = await axios.get<Blob>(uri, { responseType: 'blob' });
-  return Object.assign(blob, { uri, name: 'photo.jpg' });
 }
 
 /** Offers sample photos in place of a camera, in a browser, a simulator or on a phone. */

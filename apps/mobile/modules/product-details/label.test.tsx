@@ -76,7 +76,11 @@ test('dates the label', async () => {
 test('credits Open Food Facts for a product that holds its data', async () => {
   await renderProduct({ dataSources: ['usda', 'open_food_facts'] });
 
-  expect(screen.getByRole('link', { name: 'Open Food Facts' })).toBeOnTheScreen();
+  expect(
+    screen.getByText(
+      /^Contains data from Open Food Facts, available under the Open Database License/,
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('does not credit Open Food Facts for USDA data', async () => {

@@ -10,27 +10,20 @@ interface SettingsRowProps {
   icon: LucideIcon;
   label: string;
   description?: string;
-  isDestructive?: boolean;
   onPress: () => void;
 }
 
 /** A pressable row of a `RowsCard`. */
-export function SettingsRow({
-  icon: Icon,
-  label,
-  description,
-  isDestructive = false,
-  onPress,
-}: SettingsRowProps) {
+export function SettingsRow({ icon: Icon, label, description, onPress }: SettingsRowProps) {
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
       className="min-h-[52px] flex-row items-center gap-3 py-2 active:opacity-60"
     >
-      <Icon size={18} color={isDestructive ? colorTokens.red.text : colorTokens.ink.secondary} />
+      <Icon size={18} color={colorTokens.ink.secondary} />
       <View className="flex-1">
-        <AppText variant="label" color={isDestructive ? 'danger' : 'primary'} numberOfLines={2}>
+        <AppText variant="label" numberOfLines={2}>
           {label}
         </AppText>
         {Boolean(description) && (

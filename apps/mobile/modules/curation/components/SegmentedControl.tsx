@@ -36,11 +36,11 @@ export function SegmentedControl<Value extends string>({
           aria-label={label}
           aria-checked={value === selectedValue}
           onPress={() => selectValue(value)}
-          className="min-h-12 min-w-14 shrink grow p-1 active:opacity-60"
+          className="min-h-12 flex-1 p-1 active:opacity-60"
         >
           <View
             className={mergeClassNames(
-              'grow justify-center rounded-full border px-1.5',
+              'grow justify-center rounded-full border',
               value === selectedValue ? 'border-line-strong bg-card' : 'border-input bg-input',
             )}
           >
@@ -48,6 +48,8 @@ export function SegmentedControl<Value extends string>({
               variant="callout"
               weight="semibold"
               color={value === selectedValue ? 'brand' : 'secondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
               className="text-center"
             >

@@ -2,6 +2,8 @@ import { ALLERGEN_LABELS, BENEFIT_LABELS, DIET_LABELS } from '@/shared/constants
 import { formatAmount } from '@/shared/lib/formatting';
 import type { SearchFilters } from '@/shared/lib/generated';
 
+import { sortFilters } from './searchFilters';
+
 export const NUTRIENT_LIMITS = [
   { name: 'proteinMin', label: 'Protein at least', unit: 'g' },
   { name: 'sugarMax', label: 'Sugar up to', unit: 'g' },
@@ -15,21 +17,23 @@ interface FilterEntry {
 
 /** Splits `filters` into single filters, each with a label such as "No gluten". */
 export function listFilterEntries(filters: SearchFilters): FilterEntry[] {
+  const { exclude, diet, tags, include, omit } = sortFilters(filters);
+
   return [
-    ...filters.exclude.map((allergen) => ({
+    ...exclude.map((allergen) => ({
       label: `No ${ALLERGEN_LABELS[allergen].toLowerCase()}`,
       filter: { exclude: [allergen] },
     })),
-    ...filters.diet.map((diet) => ({ label: DIET_LABELS[diet], filter: { diet: [diet] } })),
+    ...diet.map((name) => ({ label: DIET_LABELS[name], filter: { diet: [name] } })),
     ...NUTRIENT_LIMITS.filter(({ name }) => filters[name] !== null).map(
       ({ name, label, unit }) => ({
         label: `${label} ${formatAmount(filters[name], unit)}`,
         filter: { [name]: filters[name] },
       }),
     ),
-    ...filters.tags.map((tag) => ({ label: BENEFIT_LABELS[tag], filter: { tags: [tag] } })),
-    ...filters.include.map((name) => ({ label: `With ${name}`, filter: { include: [name] } })),
-    ...filters.omit.map((name) => ({ label: `Without ${name}`, filter: { omit: [name] } })),
+    ...tags.map((tag) => ({ label: BENEFIT_LABELS[tag], filter: { tags: [tag] } })),
+    ...include.map((name) => ({ label: `With ${name}`, filter: { include: [name] } })),
+    ...omit.map((name) => ({ label: `Without ${name}`, filter: { omit: [name] } })),
   ];
 }
 

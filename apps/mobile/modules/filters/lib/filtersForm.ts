@@ -41,7 +41,7 @@ export const filtersFormSchema = searchFiltersSchema.extend({
   omit: ingredientsSchema,
 });
 
-type FiltersFormValues = z.input<typeof filtersFormSchema>;
+export type FiltersFormValues = z.input<typeof filtersFormSchema>;
 export type FiltersFormControl = Control<FiltersFormValues, unknown, SearchFilters>;
 
 export function convertToFormValues(filters: SearchFilters): FiltersFormValues {

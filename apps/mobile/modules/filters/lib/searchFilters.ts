@@ -49,6 +49,10 @@ export function mergeFilters(base: SearchFilters, added: Partial<SearchFilters>)
   };
 }
 
+export function sortFilters(filters: SearchFilters): SearchFilters {
+  return mergeFilters(EMPTY_FILTERS, filters);
+}
+
 /** Returns the filters that are in `base` and not in `removed`. */
 export function subtractFilters(
   base: SearchFilters,

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSessionStore } from '@/modules/session/stores/sessionStore';
+import { useIsOnline } from '@/shared/lib/http/useIsOnline';
 import { usePlatformServices } from '@/shared/lib/platform/platformServices';
 
 interface PrivatePhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
@@ -25,23 +26,28 @@ export function PrivatePhoto({
     () => ({ uri: `${apiUrl}/media/${photoKey}`, headers: { Authorization: `Bearer ${token}` } }),
     [apiUrl, photoKey, token],
   );
-  // A result applies to one source, so a photo that failed loads again after a new sign-in.
-  const [result, setResult] = useState<{ source: object; status: 'loaded' | 'failed' }>();
-  const status = result?.source === source ? result.status : 'loading';
+  const isOnline = useIsOnline();
+  const [loadedSource, setLoadedSource] = useState<object>();
+  const [failure, setFailure] = useState<{ source: object; isOnline: boolean }>();
+  // A photo that failed loads again after a new sign-in or a reconnect.
+  const hasFailed = failure?.source === source && failure.isOnline === isOnline;
 
-  if (status === 'failed' || token === null) return renderError(() => setResult(undefined));
+  if (hasFailed || token === null) return renderError(() => setFailure(undefined));
 
   return (
     <>
-      {status === 'loading' && placeholder}
+      {loadedSource !== source && placeholder}
       <Image
         testID="private-photo"
         source={source}
         // Never on disk. Sign-out clears the memory cache.
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}
-        onLoad={() => setResult({ source, status: 'loaded' })}
-        onError={() => setResult({ source, status: 'failed' })}
+        onLoad={() => {
+          setLoadedSource(source);
+          setFailure(undefined);
+        }}
+        onError={() => setFailure({ source, isOnline })}
         {...imageProps}
       />
     </>

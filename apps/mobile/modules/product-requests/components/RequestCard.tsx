@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ProductTitle } from '@/modules/products/components/ProductTitle';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { formatRelativeTime } from '@/shared/lib/formatting';
@@ -43,18 +44,13 @@ function RequestPhotos({ request: { name, photoKeys } }: { request: ProductReque
 /** Shows what the author of a request sent; `children` go below it. */
 export function RequestCard({ request, statusTag, children }: RequestCardProps) {
   const { name, brand, store, notes, createdAt } = request;
-  const details = [store && `Seen at ${store}`, formatRelativeTime(createdAt)].filter(Boolean);
+  const details = [formatRelativeTime(createdAt), store && `Seen at ${store}`].filter(Boolean);
 
   return (
     <Card role="group" aria-label={name} className="gap-2.5">
       <View className="flex-row gap-2">
         <View className="flex-1">
-          <AppText variant="label">{name}</AppText>
-          {brand !== null && (
-            <AppText variant="footnote" color="secondary">
-              {brand}
-            </AppText>
-          )}
+          <ProductTitle product={{ name, brand: brand ?? '' }} />
         </View>
         {statusTag}
       </View>

@@ -11,12 +11,16 @@ export function DataAttribution({ products }: { products: Pick<ProductSummary, '
   return (
     <View className="items-center pt-3">
       <AppText variant="caption" color="secondary" className="text-center">
-        Includes data (ODbL) and photos (CC BY-SA) from Open Food Facts contributors.
+        Contains data from Open Food Facts, available under the Open Database License. Its photos
+        are under CC BY-SA.
       </AppText>
       <View className="flex-row flex-wrap justify-center gap-x-4">
         <ExternalLink label="Open Food Facts" url="https://world.openfoodfacts.org" />
-        <ExternalLink label="ODbL" url="https://opendatacommons.org/licenses/odbl/1-0/" />
-        <ExternalLink label="CC BY-SA" url="https://creativecommons.org/licenses/by-sa/3.0/" />
+        <ExternalLink
+          label="Database license"
+          url="https://opendatacommons.org/licenses/odbl/1-0/"
+        />
+        <ExternalLink label="Photo license" url="https://creativecommons.org/licenses/by-sa/3.0/" />
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import type { ButtonProps } from '@/shared/components/Button';
 import { hideReview, type ReviewResponse } from '@/shared/lib/generated';
 import { showToast } from '@/shared/lib/toast';
 
-import { invalidateReviewQueries, removeCachedReview } from '../lib/reviewCache';
+import { removeCachedReview } from '../lib/reviewCache';
 import { ConfirmedActionButton } from './ConfirmedActionButton';
 
 interface HideReviewButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
@@ -19,7 +19,6 @@ export function HideReviewButton({ review, ...buttonProps }: HideReviewButtonPro
     mutationFn: () => hideReview({ path: { review_id: review.id } }),
     onSuccess: () => {
       removeCachedReview(queryClient, review);
-      invalidateReviewQueries(queryClient, review.productId);
       showToast('Review hidden');
     },
   });

@@ -14,12 +14,13 @@ export function invalidateReviewQueries(queryClient: QueryClient, productId: str
   for (const queryKey of affectedKeys) void queryClient.invalidateQueries({ queryKey });
 }
 
-/** Takes a deleted or hidden review off its product's list without waiting for the refetch. */
+/** Takes a deleted or hidden review off its product's list at once, and refetches the rest. */
 export function removeCachedReview(queryClient: QueryClient, review: ReviewResponse): void {
   queryClient.setQueryData<InfiniteData<PageReviewResponse>>(
     queryKeys.reviews(review.productId),
     (data) => data && omitReview(data, review.id),
   );
+  invalidateReviewQueries(queryClient, review.productId);
 }
 
 export function omitReview(

@@ -6,6 +6,7 @@ import { TextInput, View } from 'react-native';
 import { MAX_FONT_SCALE } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { colorTokens } from '@/shared/constants/tokens';
+import { useIsCompactLayout } from '@/shared/hooks/useIsCompactLayout';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const isCompact = useIsCompactLayout();
 
   function clearText() {
     onChangeText('');
@@ -30,7 +32,8 @@ export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps) 
         ref={inputRef}
         role="searchbox"
         aria-label="Search foods"
-        placeholder="Food, brand or ingredient"
+        placeholder={isCompact ? 'Food or brand' : 'Food, brand or ingredient'}
+        numberOfLines={1}
         value={text}
         onChangeText={onChangeText}
         onSubmitEditing={() => onSubmit(text.trim())}

@@ -128,7 +128,7 @@ test.each([
   { action: 'dismiss', buttonNames: [/^Dismiss report/] },
 ])('"$action" takes a reported review off the queue', async ({ action, buttonNames }) => {
   const { api } = await renderQueue();
-  await selectRadio('Reported reviews');
+  await selectRadio('Reviews');
 
   for (const name of buttonNames) await pressButton(name);
 

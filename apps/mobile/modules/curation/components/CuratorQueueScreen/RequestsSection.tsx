@@ -68,7 +68,7 @@ export function RequestsSection({ curatorId }: { curatorId: string }) {
         <EmptyState
           illustration={inboxTray}
           title="No requests waiting"
-          message="New requests from shoppers appear here, oldest first."
+          message="When a shopper asks for a product, you can approve or reject it here."
         />
       }
     />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SessionExpiredNotice } from '@/modules/session/components/SessionExpiredNotice';
+import { AppText } from '@/shared/components/AppText';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 
 import { CuratorGate } from '../CuratorGate';
@@ -11,9 +12,9 @@ import { ReportedReviewsSection } from './ReportedReviewsSection';
 import { RequestsSection } from './RequestsSection';
 
 const SECTIONS = [
-  { value: 'requests', label: 'Requests' },
-  { value: 'drafts', label: 'Drafts' },
-  { value: 'reviews', label: 'Reported reviews' },
+  { value: 'requests', label: 'Requests', caption: 'Pending requests, oldest first' },
+  { value: 'drafts', label: 'Drafts', caption: 'Approved, but not published yet' },
+  { value: 'reviews', label: 'Reviews', caption: 'Reported reviews' },
 ] as const;
 
 function CuratorQueue({ curatorId }: { curatorId: string }) {
@@ -22,7 +23,7 @@ function CuratorQueue({ curatorId }: { curatorId: string }) {
   return (
     <>
       <NavigationHeader title="Curator queue" />
-      <View className="gap-stack px-gutter pb-stack">
+      <View className="gap-stack px-gutter pb-2">
         <SegmentedControl
           accessibilityLabel="Queue section"
           options={SECTIONS}
@@ -30,6 +31,9 @@ function CuratorQueue({ curatorId }: { curatorId: string }) {
           onChange={setSection}
         />
         <SessionExpiredNotice />
+        <AppText variant="footnote" color="secondary">
+          {SECTIONS.find(({ value }) => value === section)?.caption}
+        </AppText>
       </View>
       {section === 'requests' && <RequestsSection curatorId={curatorId} />}
       {section === 'drafts' && <DraftsSection curatorId={curatorId} />}

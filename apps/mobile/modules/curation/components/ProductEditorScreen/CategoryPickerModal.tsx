@@ -74,7 +74,7 @@ export function CategoryPickerModal({
       onRequestClose={onClose}
     >
       <Screen>
-        <TabScreenTitle title="Category" subtitle="Healthier options come from the same one">
+        <TabScreenTitle title="Category">
           <IconButton icon={X} accessibilityLabel="Close" className="-mr-2.5" onPress={onClose} />
         </TabScreenTitle>
         <TextField

@@ -58,9 +58,12 @@ export function NutritionSection({ form, product, previewState }: NutritionSecti
         {(preview) => (
           <>
             <View className="flex-row items-center gap-2">
-              <AppText variant="label" className="flex-1">
-                Shoppers will see, per 100 {unit}
-              </AppText>
+              <View className="flex-1">
+                <AppText variant="label">Shoppers will see</AppText>
+                <AppText variant="footnote" color="secondary">
+                  Per 100 {unit}
+                </AppText>
+              </View>
               <ScoreBadge product={preview} />
             </View>
             <TrafficLightGrid trafficLights={preview.trafficLights} />

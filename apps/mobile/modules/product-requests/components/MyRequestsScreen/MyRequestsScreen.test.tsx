@@ -7,6 +7,8 @@ import { pressButton } from '@/test/interactions';
 import { addProductRequestRoutes, buildProductRequest } from '@/test/productRequestRoutes';
 import { renderApp } from '@/test/renderApp';
 
+const createLoadErrorEvent = () => ({ nativeEvent: { error: 'Connection lost' } });
+
 async function renderRequest(overrides: Partial<ProductRequestResponse> = {}) {
   const api = new FakeApi();
   addProductRequestRoutes(api, [buildProductRequest(overrides)]);
@@ -93,6 +95,17 @@ test('a photo is not cached on disk', async () => {
   expect(getFirstThumbnail()).toHaveProp('cachePolicy', 'memory');
 });
 
+test('a thumbnail that failed offline is requested again after a reconnect', async () => {
+  const app = await renderRequest({ photoKeys: ['photo-1'] });
+  await app.setNetwork('offline');
+  await fireEvent(getFirstThumbnail(), 'error', createLoadErrorEvent());
+  expect(screen.queryByTestId('private-photo')).toBeNull();
+
+  await app.setNetwork('online');
+
+  expect(getFirstThumbnail()).toBeOnTheScreen();
+});
+
 test('a thumbnail opens its photo at full resolution', async () => {
   await renderRequest();
 
@@ -113,7 +126,7 @@ test('the viewer switches to another photo of the request', async () => {
 test('Retry in the viewer requests a failed photo again', async () => {
   await renderRequest();
   await pressButton(/View photo 1/);
-  await fireEvent(getFullSizePhoto(), 'error', { nativeEvent: { error: 'Connection lost' } });
+  await fireEvent(getFullSizePhoto(), 'error', createLoadErrorEvent());
 
   await pressButton('Retry');
 

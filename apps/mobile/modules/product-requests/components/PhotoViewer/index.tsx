@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import type { SwipeDirection } from 'react-native-zoom-toolkit';
 
+import { useHasActiveSession } from '@/modules/session/stores/sessionStore';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { colorTokens } from '@/shared/constants/tokens';
@@ -18,12 +19,16 @@ interface PhotoViewerProps {
 }
 
 function PhotoError({ onRetry }: { onRetry: () => void }) {
+  const hasActiveSession = useHasActiveSession();
+
   return (
     <View className="items-center gap-2">
       <AppText variant="callout" color="inverse">
-        This photo didn’t load.
+        {hasActiveSession ? 'This photo didn’t load.' : 'Sign in again to see this photo.'}
       </AppText>
-      <Button label="Retry" variant="secondary" size="small" className="px-6" onPress={onRetry} />
+      {hasActiveSession && (
+        <Button label="Retry" variant="secondary" size="small" className="px-6" onPress={onRetry} />
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { hasHttpStatus } from '@/shared/lib/http/HttpRequestError';
 import { queryKeys } from '@/shared/lib/query/queryKeys';
 import { showToast } from '@/shared/lib/toast';
 
-import { invalidateReviewQueries, removeCachedReview } from '../../lib/reviewCache';
+import { removeCachedReview } from '../../lib/reviewCache';
 import { ConfirmedActionButton } from '../ConfirmedActionButton';
 
 async function deleteReviewIfPresent(reviewId: string): Promise<void> {
@@ -25,7 +25,6 @@ export function DeleteReviewButton({ review }: { review: ReviewResponse }) {
     onSuccess: () => {
       queryClient.setQueryData(queryKeys.ownReview(review.productId, review.userId), null);
       removeCachedReview(queryClient, review);
-      invalidateReviewQueries(queryClient, review.productId);
       showToast('Review deleted');
     },
   });

@@ -18,7 +18,7 @@ export function ReportReviewButton({ review }: { review: ReviewResponse }) {
       label={label}
       accessibilityLabel={`${label} review by ${review.authorName}`}
       icon={Flag}
-      variant="text"
+      variant="mutedText"
       isLoading={isPending}
       isDisabled={isSuccess}
       dialog={{

@@ -32,7 +32,7 @@ function ReviewActions({ review }: { review: ReviewResponse }) {
       </>
     );
   }
-  if (user?.role === 'curator') return <HideReviewButton review={review} variant="text" />;
+  if (user?.role === 'curator') return <HideReviewButton review={review} variant="mutedText" />;
   return <ReportReviewButton review={review} />;
 }
 

@@ -24,7 +24,8 @@ export function ReviewForm({ productId, initialReview }: ReviewFormProps) {
 
   return (
     <>
-      <FormScrollView>
+      {/* The key scrolls back to the top, where the conflict notice appears. */}
+      <FormScrollView key={form.displacedContent ? 'conflict' : 'form'}>
         {form.displacedContent && (
           <ConflictNotice unsavedContent={form.displacedContent} onRestore={form.restoreContent} />
         )}

@@ -24,6 +24,7 @@ export function ResultsList({ search, resultsQuery }: ResultsListProps) {
   const { exclude, diet } = subtractFilters(search.appliedFilters, search.requestedFilters);
   const searchScope = { ...useSearchScope(), parsedFilters: { exclude, diet } };
   const pages = resultsQuery.data?.pages ?? [];
+  const products = pages.flatMap((page) => page.items);
   const correctedQuery = pages[0]?.correctedQuery ?? null;
 
   return (
@@ -40,7 +41,7 @@ export function ResultsList({ search, resultsQuery }: ResultsListProps) {
       header={
         <>
           <AppliedFilterChips search={search} />
-          {correctedQuery !== null && (
+          {correctedQuery !== null && products.length > 0 && (
             <Notice
               tone="neutral"
               icon={SpellCheck}
@@ -51,7 +52,7 @@ export function ResultsList({ search, resultsQuery }: ResultsListProps) {
         </>
       }
       emptyState={<NoResults keywords={search.keywords} />}
-      footer={<DataAttribution products={pages.flatMap((page) => page.items)} />}
+      footer={<DataAttribution products={products} />}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router';
+import { z } from 'zod';
 
 import { useActiveFilters } from '@/modules/filters/hooks/useActiveFilters';
 import { Screen } from '@/shared/components/Screen';
@@ -7,8 +8,11 @@ import { useSearchResults } from '../../hooks/useSearchResults';
 import { ResultsHeader } from './ResultsHeader';
 import { ResultsList } from './ResultsList';
 
+const paramsSchema = z.object({ q: z.string() }).catch({ q: '' });
+
 export function ResultsScreen() {
-  const { q: query = '' } = useLocalSearchParams<{ q?: string }>();
+  // useLocalSearchParams would decode percent signs in the typed text.
+  const { q: query } = paramsSchema.parse(useRoute().params);
   const requestedFilters = useActiveFilters();
   const resultsQuery = useSearchResults(query, requestedFilters);
   const { keywords = query, appliedFilters = requestedFilters } = resultsQuery.data?.pages[0] ?? {};
