@@ -19,6 +19,10 @@ from tests.nutrition.categories.labels import classify_name
         ("White Cheddar Popcorn", "Popcorn"),
         ("Sour Gummi Worms", "Gummy and chewy candy"),
         ("Meatless Breakfast Sausages", "Meat substitutes"),
+        ("Blueberry Teething Wafer Cookies", "Baby snacks and cereal"),
+        ("Curly Mustard", "Broccoli and cooking greens"),
+        ("Triticale Berries", "Quinoa and whole grains"),
+        ("Squid Steaks", "Crab, clams and other shellfish"),
     ],
 )
 def test_name_alone_selects_category(name, expected):

@@ -73,6 +73,32 @@ def test_sodium_entered_in_the_wrong_unit_is_rejected(ingredients):
     assert get_reasons(nutrients) == {"sodium_mg": RejectionReason.BELOW_CATEGORY_FLOOR}
 
 
+@pytest.mark.parametrize(
+    ("category_name", "name", "carbohydrate_g", "sugar_g"),
+    [
+        ("Fresh and frozen fruit", "Unsweetened Blueberries", 14, 0),
+        ("Dried fruit", "Black Mission Figs", 66, 4),
+        ("Fruit juice and smoothies", "No Added Sugar Cherry Juice", 12, 0),
+    ],
+)
+def test_neither_claim_nor_ingredients_explain_fruit_without_sugar(
+    category_name, name, carbohydrate_g, sugar_g
+):
+    nutrients = validate_label(
+        category_name, name=name, ingredients=name, carbohydrate_g=carbohydrate_g, sugar_g=sugar_g
+    )
+
+    assert get_reasons(nutrients) == {"sugar_g": RejectionReason.BELOW_CATEGORY_FLOOR}
+
+
+def test_fruit_whose_carbohydrate_is_fiber_keeps_zero_sugar():
+    nutrients = validate_label(
+        "Fresh and frozen fruit", name="Acai", carbohydrate_g=4, fiber_g=3, sugar_g=0
+    )
+
+    assert nutrients.values.sugar_g == 0
+
+
 def test_claim_explains_sodium_below_the_floor():
     assert validate_label("Potato chips", name="Unsalted Chips", sodium_mg=7).values.sodium_mg == 7
 

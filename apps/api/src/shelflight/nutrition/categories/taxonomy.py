@@ -79,6 +79,7 @@ class Category:
     energy_floor: float = 0
     sugar_floor: float = 0
     sodium_floor: float = 0
+    sugar_share: float = 0
 
 
 @dataclass(frozen=True, slots=True)

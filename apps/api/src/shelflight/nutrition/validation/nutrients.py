@@ -10,6 +10,7 @@ from shelflight.nutrition.validation.consistency import check_consistency
 from shelflight.nutrition.validation.plausibility import (
     check_energy_range,
     check_floors,
+    check_sugar_share,
     check_zeros,
 )
 from shelflight.nutrition.validation.rejections import (
@@ -47,6 +48,7 @@ def validate_nutrients(label: ProductLabel, category: Category | None) -> Valida
     if category:
         nutrients = check_energy_range(nutrients, label, category)
         nutrients = check_floors(nutrients, label, category)
+        nutrients = check_sugar_share(nutrients, category)
     nutrients = check_zeros(nutrients, label)
     return ValidatedNutrients(_round_values(nutrients.values), nutrients.rejections)
 

@@ -17,6 +17,7 @@ from shelflight.nutrition.validation.rejections import (
 )
 
 _LEADING_TEXT_LENGTH = 200
+_SUGAR_MARGIN_G = 0.7
 _INNERMOST_BRACKETS_PATTERN = re.compile(r"[(\[][^()\[\]]*(?:[)\]]|$)")
 # "Contains 2% or less of" and "less than 2% of" end the leading ingredients.
 _MINOR_INGREDIENTS_PATTERN = re.compile(r"\bless\b.*", re.IGNORECASE | re.DOTALL)
@@ -78,6 +79,17 @@ def check_floors(
             and not _is_low_amount_explained(field_name, label)
         ):
             nutrients = nutrients.reject_fields([field_name], RejectionReason.BELOW_CATEGORY_FLOOR)
+    return nutrients
+
+
+def check_sugar_share(nutrients: ValidatedNutrients, category: Category) -> ValidatedNutrients:
+    """Reject sugar that is too low for a food that is sweet by nature, such as fruit."""
+    values = nutrients.values
+    if values.sugar_g is None or values.carbohydrate_g is None:
+        return nutrients
+    min_sugar_g = category.sugar_share * (values.carbohydrate_g - (values.fiber_g or 0))
+    if values.sugar_g + _SUGAR_MARGIN_G < min_sugar_g:
+        return nutrients.reject_fields(["sugar_g"], RejectionReason.BELOW_CATEGORY_FLOOR)
     return nutrients
 
 

@@ -7,14 +7,16 @@
 #   energy_floor,          Validation rejects a lower amount, unless a claim in the name ("light",
 #   sugar_floor,           "unsalted") or the ingredient list explains it.
 #   sodium_floor
+#   sugar_share            For foods that are sweet by nature: validation rejects sugar below this
+#                          share of the carbohydrate other than fiber, whatever the label claims.
 categories:
   Drinks:
     Water: { energy: [0, 45] }
     Soda: { energy: [0, 75], fat: [0, 1] }
     Energy drinks: { energy: [0, 80] }
     Sports drinks: { energy: [0, 50] }
-    Coconut water: { energy: [5, 65], fat: [0, 2], sugar_floor: 0.5 }
-    Fruit juice and smoothies: { energy: [12, 110], carbs: [3, 28], sugar_floor: 2.5 }
+    Coconut water: { energy: [5, 65], fat: [0, 2], sugar_share: 0.25 }
+    Fruit juice and smoothies: { energy: [12, 110], carbs: [3, 28], sugar_share: 0.35 }
     Fruit drinks and lemonade: { energy: [0, 95], fat: [0, 3] }
     Vegetable juice: { energy: [8, 70] }
     Kombucha and tonics: { energy: [0, 110] }
@@ -37,7 +39,7 @@ categories:
     Evaporated milk: { energy: [60, 180], sugar_floor: 3 }
     Condensed milk: { energy: [250, 460], carbs: [40, 85], sugar_floor: 23 }
     Coconut milk and cream: { energy: [40, 420], fat: [4, 40], protein: [0, 5] }
-    Coffee creamer: { energy: [30, 340], energy_floor: 60 }
+    Coffee creamer: { energy: [45, 340], energy_floor: 60 }
     Powdered milk and creamer: { energy: [340, 800] }
   Dairy:
     Yogurt: { energy: [25, 220], sugar_floor: 0.5 }
@@ -52,7 +54,7 @@ categories:
     Parmesan and grating cheese: { energy: [280, 600], protein: [15, 60], carbs: [0, 42], sodium_floor: 200 }
     Mozzarella and fresh cheese: { energy: [120, 450], protein: [10, 40], carbs: [0, 15], sodium_floor: 15 }
     American cheese: { energy: [115, 450], carbs: [0, 28], sodium_floor: 200 }
-    Cream cheese and spreads: { energy: [70, 520], carbs: [0, 30], energy_floor: 125, sodium_floor: 125 }
+    Cream cheese and spreads: { energy: [92, 520], carbs: [0, 30], energy_floor: 125, sodium_floor: 125 }
     Cottage cheese and ricotta: { energy: [55, 240], protein: [4, 20], carbs: [0, 18], sodium_floor: 15 }
     Feta, goat and blue cheese: { energy: [110, 480], protein: [7, 35], carbs: [0, 28], sodium_floor: 100 }
     Brie and soft cheese: { energy: [170, 480], protein: [7, 30], carbs: [0, 22], sodium_floor: 125 }
@@ -97,11 +99,11 @@ categories:
     Potato chips: { energy: [330, 640], carbs: [35, 90], sodium_floor: 50 }
     Tortilla chips: { energy: [350, 620], carbs: [35, 90], sodium_floor: 10 }
     Vegetable and grain chips: { energy: [280, 660] }
-    Puffed snacks: { energy: [330, 680], carbs: [15, 100], sodium_floor: 10 }
+    Puffed snacks: { energy: [330, 680], carbs: [25, 100], protein: [0, 32], sodium_floor: 10 }
     Pretzels: { energy: [300, 560], carbs: [45, 95], sodium_floor: 150 }
     Popcorn: { energy: [280, 680], carbs: [28, 100], sugar: [0, 70] }
     Popcorn kernels: { energy: [260, 430], fat: [0, 6], sugar: [0, 4], sodium: [0, 30] }
-    Snack mixes: { energy: [330, 650], sodium_floor: 10 }
+    Snack mixes: { energy: [330, 650], protein: [0, 30], sodium_floor: 10 }
     Roasted beans and corn: { energy: [310, 600], fat: [5, 45] }
     Pork rinds and cheese crisps: { energy: [440, 720], protein: [28, 80], carbs: [0, 22], sodium_floor: 200 }
     Seaweed snacks: { energy: [150, 800] }
@@ -138,16 +140,16 @@ categories:
     Pudding and gelatin mixes: { energy: [150, 520] }
     Dessert sauces and syrups: { energy: [0, 660], sugar_floor: 10 }
   Fruit:
-    Fresh and frozen fruit: { energy: [20, 150], fat: [0, 7], protein: [0, 4], sodium: [0, 80], sugar_floor: 2.5 }
-    Canned fruit: { energy: [18, 160], fat: [0, 2], protein: [0, 3], sugar_floor: 3 }
-    Applesauce and fruit purees: { energy: [30, 130], protein: [0, 4], sugar_floor: 5.1 }
-    Dried fruit: { energy: [150, 430], fat: [0, 13], carbs: [35, 100], sugar_floor: 16 }
-    Fruit chips: { energy: [280, 720], sugar_floor: 3 }
+    Fresh and frozen fruit: { energy: [20, 150], fat: [0, 7], protein: [0, 4], sodium: [0, 80], sugar_share: 0.2 }
+    Canned fruit: { energy: [18, 160], fat: [0, 2], protein: [0, 3], sugar_share: 0.3 }
+    Applesauce and fruit purees: { energy: [30, 130], protein: [0, 4], sugar_share: 0.3 }
+    Dried fruit: { energy: [150, 430], fat: [0, 13], carbs: [35, 100], sugar_share: 0.25 }
+    Fruit chips: { energy: [280, 720], sugar_share: 0.05 }
   Vegetables:
     Corn: { energy: [25, 170], carbs: [5, 36] }
     Green beans and asparagus: { energy: [8, 100] }
     Peas: { energy: [24, 170], sugar_floor: 0.5 }
-    Carrots and beets: { energy: [15, 110], sugar_floor: 1 }
+    Carrots and beets: { energy: [15, 110], sugar_share: 0.2 }
     Broccoli and cooking greens: { energy: [10, 130] }
     Mushrooms: { energy: [7, 90] }
     Artichokes and hearts of palm: { energy: [12, 380] }
@@ -185,8 +187,8 @@ categories:
     Instant noodles: { energy: [280, 540], sodium: [400, 6000] }
     Chili and stew: { energy: [30, 230], protein: [2, 18], sodium_floor: 40 }
   Meals:
-    Pasta meals: { energy: [55, 270], sodium_floor: 60 }
-    Rice and noodle meals: { energy: [50, 270], sodium_floor: 50 }
+    Pasta meals: { energy: [55, 270], carbs: [0, 42], sodium_floor: 60 }
+    Rice and noodle meals: { energy: [50, 270], carbs: [0, 50], sodium_floor: 50 }
     Meat and poultry meals: { energy: [50, 330], protein: [2.5, 30], carbs: [3, 50], sodium_floor: 60 }
     Seafood meals: { energy: [50, 330], carbs: [2, 50], sodium_floor: 60 }
     Vegetable and grain meals: { energy: [40, 300], carbs: [3, 50], sodium_floor: 50 }
@@ -282,7 +284,7 @@ categories:
   Sweeteners:
     Sugar: { energy: [300, 450], carbs: [75, 110], sugar_floor: 23 }
     Sugar substitutes: { energy: [0, 450], fat: [0, 2] }
-    Honey and agave: { energy: [240, 430], fat: [0, 3], sugar_floor: 23 }
+    Honey and agave: { energy: [240, 430], fat: [0, 3], sugar_share: 0.5 }
     Syrup and molasses: { energy: [0, 450], fat: [0, 5], sugar_floor: 15 }
   Baking:
     Flour and cornmeal: { energy: [250, 450], carbs: [50, 105] }
@@ -779,6 +781,7 @@ families:
   # Bread
   - nouns: bread, loaf, loaves, bloomer
     flavors: toast, brioche, challah, pumpernickel, rye, wholemeal, granary
+    unless: french toast
     rules:
       - category: Crusty and garlic bread
         nouns: garlic knot, breadstick, bread stick, texas toast, garlic toast
@@ -828,7 +831,8 @@ families:
       - category: Croissants
         keywords: crescent, croissant
       - category: Buns and rolls
-        keywords: hot dog, hamburger, steak roll, club roll, sausage bun, dinner roll, bakery bread
+        keywords: hot dog, hamburger, steak roll, club roll, sausage bun, dinner roll,
+          sandwich roll, sub roll, bakery bread
       - category: Sandwiches and wraps
         keywords: *fillings
       - category: Buns and rolls
@@ -878,6 +882,10 @@ families:
       madeleine
     unless: protein
     rules:
+      - category: Ice cream cones
+        keywords: cone, ice cream cup
+      - category: Flour and cornmeal
+        keywords: rising
       - category: Cakes and brownies
   - nouns: brownie, blondie
     rules:
@@ -890,7 +898,7 @@ families:
       - category: Breakfast sandwiches
         keywords: *breakfast_fillings
       - category: Bagels and English muffins
-        keywords: english, toasting, sourdough
+        keywords: english, toasting, sourdough, fork
       - category: Muffins
   - nouns: sausage roll
     rules:
@@ -903,7 +911,7 @@ families:
         nouns: pot pie, pasty, shepherds pie
         keywords: &savory_fillings chicken, beef, steak, pork, turkey, meat, spinach, fish, cottage,
           lamb, onion, mushroom, ham, sausage, bacon, vegetable, feta, tomato, cheddar, savory,
-          savoury
+          savoury, cheese spiral, burek
       - category: Sweet pies
   - nouns: pastry, danish, strudel, turnover, scone, eclair, baklava, cannoli, kringle, rugelach,
       cream puff, bear claw, palmier, concha, pain au chocolat, profiterole, viennoiserie,
@@ -934,6 +942,8 @@ families:
       sandwich creme, cookie sandwich
     flavors: gingerbread, snickerdoodle
     rules:
+      - category: Baby snacks and cereal
+        keywords: teether, teething, toddler, infant
       - category: Cookie dough
         keywords: dough, ready to bake
       - category: Cookies
@@ -1058,6 +1068,7 @@ families:
       sunflower butter, hazelnut butter, walnut butter, pecan butter, coconut butter, sunbutter,
       macadamia butter, pistachio butter, peanut powder, peanut butter powder
     flavors: peanut butter, almond butter, cashew butter
+    unless: halves
     rules:
       - category: Nut and seed butters
         unless: powder, powdered
@@ -1102,6 +1113,8 @@ families:
       chocolate egg, easter egg, peppermint patty, mint patty
     flavors: chocolate, truffle, praline, bark, cacao, chocolat, choc
     rules:
+      - category: Cocoa powder
+        keywords: powder
       - category: Coated nuts, fruit and pretzels
         keywords: covered almond, covered raisin, covered peanut, covered pretzel, covered cashew,
           espresso bean, coffee bean, bridge mix
@@ -1125,6 +1138,7 @@ families:
     rules:
       - category: Fruit snacks
   - nouns: candy, confection, confectionery
+    unless: cough, throat, melatonin, supplement
     rules:
       - category: Hard and novelty candy
         nouns: lollipop, lolly, sucker, candy cane, jawbreaker, lozenge, lollypop
@@ -1267,7 +1281,8 @@ families:
       - category: Rice and grain mixes
       - category: Cooked rice and grains
       - category: Rice and noodle meals
-  - nouns: couscous, cous cous, wheat berries, wheat germ, wheat bran, groats
+  - nouns: couscous, cous cous, wheat berries, rye berries, spelt berries, kamut berries,
+      triticale berries, wheat germ, wheat bran, groats
     flavors: quinoa, barley, farro, bulgur, millet, buckwheat, freekeh, amaranth, spelt, sorghum,
       teff, kasha
     rules:
@@ -1468,6 +1483,7 @@ families:
     rules:
       - category: Canned meat and pate
   - flavors: bacon, rasher, lardon, salt pork
+    unless: scallop, scramble, egg
     rules:
       - category: Meat substitutes
         keywords: *meatless
@@ -1479,7 +1495,7 @@ families:
       - category: Meat substitutes
         keywords: *meatless
       - category: Beef, pork and lamb cuts
-        keywords: pork ham, fresh ham
+        keywords: pork ham, fresh ham, pork boneless ham, pork bone-in ham
         unless: cooked, smoked, cured
       - category: Ham
   - flavors: fish, seafood, cod, tilapia, pollock, haddock, flounder, swai, catfish, whiting,
@@ -1498,7 +1514,7 @@ families:
       - category: Crab, clams and other shellfish
         flavors: crab, crabmeat, lobster, crawfish, surimi, langostino, seafood stick, crab stick,
           crab meat, lobster meat, claw meat, tail meat, scallop, clam, mussel, oyster, squid,
-          calamari, octopus, conch, cuttlefish, cockle
+          squid steak, calamari, calamari steak, octopus, conch, cuttlefish, cockle
         keywords: seafood mix, seafood medley
       - category: Canned and smoked fish
         flavors: sardine, anchovy, mackerel, herring, sprat, kipper, pilchard, caviar, roe
@@ -1510,7 +1526,7 @@ families:
         flavors: tuna, albacore
       - category: Canned and smoked fish
         flavors: lox, gravlax
-        keywords: smoked, canned, tinned, in water, in oil, in brine
+        keywords: smoked, nova, canned, tinned, in water, in oil, in brine
       - category: Fish fillets
       - category: Breaded seafood and fish cakes
   - nouns: chicken nugget, popcorn chicken, chicken fries
@@ -1885,6 +1901,8 @@ families:
       garlic salt
     flavors: masala, adobo
     rules:
+      - category: Extracts and colorings
+        keywords: liquid smoke, spray
       - category: Seasoning blends
   - flavors: salt, fleur de sel
     rules:
@@ -2002,7 +2020,7 @@ families:
       - category: Mushrooms
         flavors: mushroom, portabella, shiitake
       - category: Broccoli and cooking greens
-        flavors: spinach, kale, collard, chard, turnip greens, mustard greens
+        flavors: spinach, kale, collard, chard, turnip greens, mustard greens, curly mustard
       - category: Potatoes and squash
         flavors: squash, pumpkin, zucchini, butternut
       - category: Other vegetables
