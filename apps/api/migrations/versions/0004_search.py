@@ -33,6 +33,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("product_id", name=op.f("pk_search_entries")),
     )
     op.create_index(op.f("ix_search_entries_category"), "search_entries", ["category"])
+    op.create_index(op.f("ix_search_entries_protein_g"), "search_entries", ["protein_g"])
+    op.create_index(
+        "ix_search_entries_benefit_tags", "search_entries", ["benefit_tags"], postgresql_using="gin"
+    )
     op.create_index("ix_search_entries_title", "search_entries", ["title"], postgresql_using="gin")
     op.create_index(
         "ix_search_entries_document", "search_entries", ["document"], postgresql_using="gin"

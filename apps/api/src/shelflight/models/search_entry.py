@@ -14,6 +14,7 @@ class SearchEntry(Base):
     __table_args__ = (
         Index("ix_search_entries_title", "title", postgresql_using="gin"),
         Index("ix_search_entries_document", "document", postgresql_using="gin"),
+        Index("ix_search_entries_benefit_tags", "benefit_tags", postgresql_using="gin"),
         # Answers a search without keywords, in ranking order, without reading the table.
         Index(
             "ix_search_entries_filters",
@@ -29,7 +30,7 @@ class SearchEntry(Base):
     product_id: Mapped[UUID] = mapped_column(
         ForeignKey("products.id", ondelete="CASCADE"), primary_key=True
     )
-    protein_g: Mapped[float | None]
+    protein_g: Mapped[float | None] = mapped_column(index=True)
     sugar_g: Mapped[float | None]
     sodium_mg: Mapped[float | None]
     # Orders equally relevant products: complete labels first, then by health score.

@@ -48,11 +48,11 @@ def index_products(
 def _iterate_batches(
     session: Session, condition: ColumnElement[bool]
 ) -> Iterator[list[IndexedProduct]]:
-    # Entries that are stored by category put the matches of one search on few pages.
+    # In this order, both a scan by rank and the matches of one food touch few pages.
     statement = (
         select(*(getattr(Product, name) for name in IndexedProduct._fields))
         .where(IS_LISTED, condition)
-        .order_by(Product.category)
+        .order_by(Product.health_score, Product.category)
         .execution_options(yield_per=BATCH_SIZE)
     )
     for rows in session.execute(statement).partitions():

@@ -33,7 +33,7 @@ def iterate_tiers(query: ParsedQuery, filters: SearchFilters) -> Iterator[Tier]:
     if query.keywords:
         yield from _iterate_food_tiers(query, filters)
         yield _build_title_tier(query)
-        yield _build_ingredient_tier(query)
+        yield from _iterate_ingredient_tiers(query)
 
 
 def _iterate_food_tiers(query: ParsedQuery, filters: SearchFilters) -> Iterator[Tier]:
@@ -54,11 +54,14 @@ def _build_title_tier(query: ParsedQuery) -> Tier:
     return Tier(match_keywords(SearchEntry.title, query.keywords), (is_name_match, has_head_noun))
 
 
-def _build_ingredient_tier(query: ParsedQuery) -> Tier:
+def _iterate_ingredient_tiers(query: ParsedQuery) -> Iterator[Tier]:
+    """These tiers have no preferences, so that a scan in index order can stop at a full page."""
     keywords = query.keywords
     if ends_with_compound_noun(query.food_name):
         # Ice cream with soy lecithin and fudge sauce is no match for "soy sauce".
         keywords = [(extract_terms(query.food_name)[-2:],), *keywords]
-    # For "turmeric crackers", crackers made with turmeric precede soups that contain both.
-    has_food_in_title = match_keywords(SearchEntry.title, keywords[-1:])
-    return Tier(match_keywords(SearchEntry.document, keywords), (has_food_in_title,))
+    is_match = match_keywords(SearchEntry.document, keywords)
+    if len(keywords) > 1:
+        # For "turmeric crackers", crackers made with turmeric precede soups that contain both.
+        yield Tier(is_match & match_keywords(SearchEntry.title, keywords[-1:]))
+    yield Tier(is_match)
