@@ -64,7 +64,14 @@ def test_light_product_keeps_its_values(category_name, name, macronutrients):
     assert nutrients.rejections == ()
 
 
-@pytest.mark.parametrize("ingredients", ["", "Potatoes, sunflower oil, vinegar, sugar, sea salt."])
+@pytest.mark.parametrize(
+    "ingredients",
+    [
+        "",
+        "Potatoes, sunflower oil.",
+        "Potatoes, sunflower oil, vinegar, sugar, sea salt, potassium chloride.",
+    ],
+)
 def test_sodium_entered_in_the_wrong_unit_is_rejected(ingredients):
     nutrients = validate_label(
         "Potato chips", name="Salted Chips", ingredients=ingredients, sodium_mg=0.68

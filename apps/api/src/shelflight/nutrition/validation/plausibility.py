@@ -119,8 +119,10 @@ def _is_low_amount_explained(field_name: str, label: ProductLabel) -> bool:
     ingredient_terms = collect_terms(split_words(label.ingredients))
     if evidence.substitutes & ingredient_terms:
         return True
-    required_terms = evidence.required_ingredients
-    return bool(required_terms and ingredient_terms) and required_terms.isdisjoint(ingredient_terms)
+    if not evidence.required_ingredients or not ingredient_terms:
+        return False
+    name_terms = collect_terms(split_words(label.name))
+    return evidence.required_ingredients.isdisjoint(ingredient_terms | name_terms)
 
 
 def _collect_ingredient_endings(ingredients: str, count: int) -> list[set[str]]:

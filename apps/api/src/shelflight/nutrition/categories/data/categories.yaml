@@ -93,7 +93,7 @@ categories:
   Cookies:
     Cookies: { energy: [255, 640], sugar_floor: 5.1 }
   Crackers:
-    Crackers: { energy: [245, 640], protein: [2, 45] }
+    Crackers: { energy: [245, 640], protein: [2, 45], sodium_floor: 20 }
     Crispbread and rice cakes: { energy: [230, 560] }
   Snacks:
     Potato chips: { energy: [330, 640], carbs: [35, 90], sodium_floor: 50 }
@@ -166,8 +166,8 @@ categories:
     Baked beans: { energy: [65, 190], sodium_floor: 50 }
     Dried beans and lentils: { energy: [70, 450], protein: [14, 45], carbs: [36, 80] }
   Pasta:
-    Dry pasta: { energy: [270, 420], carbs: [30, 92], sodium: [0, 330] }
-    Fresh pasta and gnocchi: { energy: [95, 320], carbs: [20, 68], fat: [0, 6] }
+    Dry pasta: { energy: [270, 470], carbs: [30, 92], sodium: [0, 330] }
+    Fresh pasta and gnocchi: { energy: [80, 320], carbs: [18, 68], fat: [0, 6] }
     Filled pasta: { energy: [130, 420], carbs: [18, 70], sodium_floor: 80 }
     Asian noodles: { energy: [100, 540], carbs: [22, 92] }
     Pasta and dinner mixes: { energy: [270, 520], carbs: [35, 90], sodium_floor: 125 }
@@ -180,8 +180,8 @@ categories:
   Soup:
     Broth and stock: { energy: [0, 45], sodium_floor: 10 }
     Bouillon: { energy: [0, 520], sodium_floor: 600 }
-    Meat and noodle soup: { energy: [12, 160], sodium_floor: 60 }
-    Vegetable and bean soup: { energy: [10, 160], sodium_floor: 30 }
+    Meat and noodle soup: { energy: [12, 160], carbs: [0.8, 30], sodium_floor: 60 }
+    Vegetable and bean soup: { energy: [10, 160], carbs: [0.8, 30], sodium_floor: 30 }
     Creamy soup and chowder: { energy: [25, 200], sodium_floor: 60 }
     Soup mixes: { energy: [180, 540] }
     Instant noodles: { energy: [280, 540], sodium: [400, 6000] }
@@ -213,7 +213,7 @@ categories:
     Ham: { energy: [65, 400], protein: [9, 45], carbs: [0, 16], sodium_floor: 350 }
     Deli beef and bologna: { energy: [70, 400], protein: [7, 38], carbs: [0, 18], sodium_floor: 100 }
     Salami and cured meats: { energy: [130, 620], protein: [10, 48], carbs: [0, 12], sodium_floor: 400 }
-    Sausages: { energy: [90, 540], protein: [6, 35], carbs: [0, 22], sodium_floor: 125 }
+    Sausages: { energy: [90, 540], fat: [1.5, 55], protein: [6, 35], carbs: [0, 22], sodium_floor: 125 }
     Hot dogs: { energy: [70, 400], protein: [7, 22], carbs: [0, 16], sodium_floor: 200 }
     Burgers and ground meat: { energy: [95, 400], protein: [10, 32], carbs: [0, 12], sodium_floor: 20 }
     Meatballs: { energy: [110, 380], protein: [8, 28], carbs: [0, 20], sodium_floor: 50 }
@@ -513,7 +513,7 @@ families:
   - nouns: smoothie, shake, milkshake
     rules:
       - category: Protein shakes
-        keywords: protein, nutrition, nutritional, meal, keto, energy, snack
+        keywords: protein, nutrition, nutritional, meal, keto, energy
       - category: Yogurt drinks and buttermilk
         keywords: yogurt, kefir, dairy drink
       - category: Fruit juice and smoothies
@@ -939,7 +939,7 @@ families:
   - nouns: cookie, shortbread, macaroon, macaron, biscotti, meringue, gingersnap, ginger snap,
       stroopwafel, wafel, pizzelle, ladyfinger, lady finger, digestives, cookie bar, fig bar,
       amaretti, custard cream, bourbon cream, ginger nut, wafer, wafer roll, wafer bar,
-      sandwich creme, cookie sandwich
+      sandwich creme, cookie sandwich, cookie kit, house kit
     flavors: gingerbread, snickerdoodle
     rules:
       - category: Baby snacks and cereal
@@ -1051,9 +1051,9 @@ families:
         keywords: cheese, cheddar, parmesan
         unless: *starches
       - category: Roasted beans and corn
-        keywords: chickpea, edamame, fava, broad bean, roasted corn, toasted corn, corn nuts, kernel
+        keywords: chickpea, edamame, soybean, fava, broad bean, roasted corn, toasted corn, corn nuts, kernel
       - category: Vegetable and grain chips
-        keywords: veggie, vegetable, pea, lentil, multigrain, plantain
+        keywords: veggie, vegetable, pea, lentil, multigrain, plantain, okra
       - category: Jerky and meat sticks
         keywords: beef, pork, turkey, steak, meat, sausage, venison, bison, brisket, salami,
           chicken bite
@@ -1183,7 +1183,7 @@ families:
       - category: Pudding and gelatin mixes
 
   # Soup
-  - nouns: broth, stock, bouillon, consomme, soup base, chicken base, beef base, vegetable base,
+  - nouns: broth, bonebroth, stock, bouillon, consomme, soup base, chicken base, beef base, vegetable base,
       stock cube
     unless: meal, bowl
     rules:
@@ -1213,6 +1213,7 @@ families:
         keywords: chicken, beef, noodle, turkey, sausage, meatball, wedding, steak, burger, wonton,
           ramen
       - category: Vegetable and bean soup
+      - category: Broth and stock
       - category: Soup mixes
   - nouns: stew, chili con carne, chilli con carne
     flavors: chili
@@ -1243,7 +1244,10 @@ families:
       - category: Other vegetables
         keywords: &vegetable_noodles shirataki, konjac, zucchini, palm, kelp, squash, veggie, spiral
       - category: Pasta meals
-        keywords: sauce, meal, meatball, chicken, beef, alfredo, bolognese, cheese, meat, carbonara
+        keywords: sauce, meatball, chicken, beef, alfredo, bolognese, cheese, meat, carbonara
+      - category: Pasta meals
+        keywords: meal
+        unless: gnocchi, cavatelli, egg noodle, couscous, vermicelli
       - category: Asian noodles
         keywords: rice vermicelli, bean vermicelli, udon, soba, asian, somen
       - category: Fresh pasta and gnocchi
@@ -1361,6 +1365,7 @@ families:
       - category: Meat and poultry meals
         keywords: chicken, beef, pork, turkey, steak, meatloaf, meat, meatball, sausage, lamb, rib,
           ham, duck, tso, tsos, brisket, bacon, veal
+        unless: side
       - category: Mixed vegetables
         keywords: stir fry
       - category: Potato and vegetable sides
@@ -1483,7 +1488,7 @@ families:
     rules:
       - category: Canned meat and pate
   - flavors: bacon, rasher, lardon, salt pork
-    unless: scallop, scramble, egg
+    unless: scallop, scramble, egg, kit
     rules:
       - category: Meat substitutes
         keywords: *meatless
@@ -1844,7 +1849,7 @@ families:
     rules:
       - category: Breadcrumbs and coatings
   - nouns: dough, pie crust, pie shell, puff pastry, pastry shell, tart shell, phyllo, fillo, filo,
-      pastry sheet, shortcrust pastry, piecrust
+      pastry sheet, shortcrust pastry, piecrust, cannoli shell
     flavors: crust
     rules:
       - category: Pizza crusts
@@ -1874,7 +1879,7 @@ families:
     rules:
       - category: Frosting
   - nouns: sprinkles, decoration, decor, jimmies, sugar pearls, cake topper, cupcake topper,
-      decorating kit, cookie kit, house kit, sprinkle mix, candy eyeballs, edible glitter,
+      decorating kit, sprinkle mix, candy eyeballs, edible glitter,
       decorating gel, writing gel
     flavors: nonpareil
     rules:
@@ -2008,7 +2013,7 @@ families:
         flavors: okra, cabbage, celery, cucumber, eggplant, radish, turnip, parsnip, rutabaga,
           bamboo, sprout, water chestnut, baby corn, young corn, baby sweet corn, yuca, cassava,
           leek, jicama, nopalitos, bok choy, pak choi, plantain, bean sprout, rhubarb, tomatillo,
-          hominy
+          hominy, bitter melon, young jackfruit
       - category: Corn
         flavors: corn, sweetcorn
       - category: Peas
@@ -2056,7 +2061,7 @@ families:
       - category: Dried fruit
         keywords: dried, raisin, date, prune, sultana
       - category: Gelatin cups
-        keywords: gel, gelatin, jelly
+        keywords: gel, gelatin, jelly, parfait
       - category: Canned fruit
         keywords: canned, syrup, juice, cocktail, cup, in water, tinned
       - category: Fresh and frozen fruit

@@ -26,7 +26,7 @@ zeros:
   sodium_mg:
     negligible_amount: 5
     leading_count: 3
-    rich_ingredients: &salt salt, brine, soy sauce, baking soda, monosodium glutamate
+    rich_ingredients: &salt salt, salted, brine, soy sauce, baking soda, monosodium glutamate
     look_alikes: no salt, added salt, mineral salt
   cholesterol_mg:
     negligible_amount: 0.5
@@ -37,7 +37,8 @@ zeros:
 # What explains an amount below the floor of a category.
 #   claims                 Terms in the name or brand.
 #   substitutes            Ingredients that replace the nutrient.
-#   required_ingredients   An ingredient list with none of these explains the amount too.
+#   required_ingredients   An ingredient list explains the amount too, if neither it nor the name
+#                          has one of these.
 floors:
   energy_kcal:
     claims: light, lite, lighter, lightest, fat free, nonfat, non fat, low fat, lowfat, reduced fat,
@@ -55,5 +56,4 @@ floors:
   sodium_mg:
     claims: unsalted, no salt, salt free, without salt, no added salt, saltless, low salt,
       low sodium, sodium free, no sodium, zero sodium, swiss, emmental, emmentaler, mascarpone
-    substitutes: potassium chloride
     required_ingredients: *salt
