@@ -2,7 +2,6 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects import postgresql
 
 revision = "0003"
 down_revision = "0002"
@@ -14,7 +13,7 @@ def upgrade() -> None:
         sa.Column("barcode", sa.Text(), nullable=False),
         sa.Column("source", sa.String(32), nullable=False),
         sa.Column("label_date", sa.Date(), nullable=True),
-        sa.Column("record", postgresql.JSONB(), nullable=False),
+        sa.Column("record", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("barcode", "source", name=op.f("pk_source_records")),
     )
 

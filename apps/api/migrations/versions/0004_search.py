@@ -24,12 +24,6 @@ def upgrade() -> None:
         sa.Column("head_noun", sa.Text(), nullable=False),
         sa.Column("title", postgresql.TSVECTOR(), nullable=False),
         sa.Column("document", postgresql.TSVECTOR(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["product_id"],
-            ["products.id"],
-            name=op.f("fk_search_entries_product_id"),
-            ondelete="CASCADE",
-        ),
         sa.PrimaryKeyConstraint("product_id", name=op.f("pk_search_entries")),
     )
     op.create_index(op.f("ix_search_entries_category"), "search_entries", ["category"])

@@ -111,8 +111,8 @@ def test_killed_import_leaves_the_catalog(blocked_importer, connection):
     blocked_importer.kill()
     wait_until(lambda: not has_session(connection, "application_name = 'importer'"))
 
-    query = "SELECT name, record->'label'->>'name' FROM products FULL JOIN source_records USING"
-    assert connection.execute(f"{query} (barcode)").fetchall() == [
+    query = "SELECT name, record::json->'label'->>'name' FROM products FULL JOIN source_records"
+    assert connection.execute(f"{query} USING (barcode)").fetchall() == [
         ("Sea Salt Potato Chips", "SEA SALT POTATO CHIPS, SEA SALT")
     ]
 

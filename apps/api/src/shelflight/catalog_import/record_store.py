@@ -2,8 +2,8 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 
-from sqlalchemy import BigInteger, Column, Date, Text, cast, func, literal, select
-from sqlalchemy.dialects.postgresql import JSONB, distinct_on, insert
+from sqlalchemy import BigInteger, Column, Date, Text, func, literal, select
+from sqlalchemy.dialects.postgresql import distinct_on, insert
 from sqlalchemy.orm import Session
 
 from shelflight.catalog_import.records import ProductRecord, serialize_record
@@ -36,7 +36,7 @@ def store_latest_records(session: Session, source: DataSource) -> None:
     """Store the latest staged record of each barcode, unless the stored record is newer."""
     staged = _STAGED.c
     latest_records = (
-        select(staged.barcode, literal(source.value), staged.label_date, cast(staged.record, JSONB))
+        select(staged.barcode, literal(source.value), staged.label_date, staged.record)
         .ext(distinct_on(staged.barcode))
         .order_by(staged.barcode, staged.label_date.desc().nulls_last(), staged.revision.desc())
     )
@@ -58,7 +58,7 @@ def store_latest_records(session: Session, source: DataSource) -> None:
 def iterate_record_groups(session: Session, batch_size: int) -> Iterator[Sequence[Sequence[str]]]:
     """Yield batches of groups. A group is every source's serialized record of a staged barcode."""
     statement = (
-        select(func.array_agg(cast(SourceRecord.record, Text)))
+        select(func.array_agg(SourceRecord.record))
         .where(SourceRecord.barcode.in_(select(_STAGED.c.barcode)))
         .group_by(SourceRecord.barcode)
         .order_by(SourceRecord.barcode)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, SmallInteger
+from sqlalchemy import Index, SmallInteger
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -27,9 +27,8 @@ class SearchEntry(Base):
         ),
     )
 
-    product_id: Mapped[UUID] = mapped_column(
-        ForeignKey("products.id", ondelete="CASCADE"), primary_key=True
-    )
+    # No foreign key: products are never deleted, and checking one per row slows an import.
+    product_id: Mapped[UUID] = mapped_column(primary_key=True)
     protein_g: Mapped[float | None] = mapped_column(index=True)
     sugar_g: Mapped[float | None]
     sodium_mg: Mapped[float | None]

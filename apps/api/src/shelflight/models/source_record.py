@@ -1,7 +1,5 @@
 from datetime import date
-from typing import Any
 
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shelflight.models.base import Base
@@ -16,5 +14,5 @@ class SourceRecord(Base):
     barcode: Mapped[str] = mapped_column(primary_key=True)
     source: Mapped[DataSource] = mapped_column(primary_key=True)
     label_date: Mapped[date | None]
-    # A serialized catalog_import.records.ProductRecord.
-    record: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # The JSON of a catalog_import.records.ProductRecord. No query reads inside it.
+    record: Mapped[str]
