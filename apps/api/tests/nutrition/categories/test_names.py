@@ -29,6 +29,11 @@ def test_name_alone_selects_category(name, expected):
     assert classify_name(name) == expected
 
 
+@pytest.mark.parametrize("name", ["CBD Dark Chocolate", "Melatonin Gummies", "Cough Drops Candy"])
+def test_drug_gets_no_category(name):
+    assert classify_name(name) is None
+
+
 @pytest.mark.parametrize(
     ("name", "expected"),
     [

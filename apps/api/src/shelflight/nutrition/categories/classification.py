@@ -7,7 +7,12 @@ from typing import NamedTuple
 from shelflight.nutrition.categories.nouns import CategoryRule, NameNouns, Noun, find_nouns
 from shelflight.nutrition.categories.profiles import MAX_ENERGY_RATIO, find_scale_factor
 from shelflight.nutrition.categories.sources import SourceHints, interpret_sources
-from shelflight.nutrition.categories.taxonomy import Category, CategoryGroup, get_category
+from shelflight.nutrition.categories.taxonomy import (
+    Category,
+    CategoryGroup,
+    get_category,
+    load_taxonomy,
+)
 from shelflight.nutrition.categories.terms import SEPARATOR, collect_terms, split_words
 from shelflight.nutrition.label import NutrientValues, ProductLabel
 from shelflight.nutrition.validation.consistency import check_consistency
@@ -34,6 +39,8 @@ def classify_product(label: ProductLabel) -> Category | None:
         return sources.named_category
     words, nouns = _parse_name(label)
     terms = collect_terms(words)
+    if terms & load_taxonomy().non_food_terms:
+        return None
     terms.update(sources.keywords, sources.name_terms)
     evidence = _Evidence(terms, check_consistency(label).values)
     scaled_categories = []

@@ -122,6 +122,7 @@ def _flatten_groups(groups: dict[str, dict[str, dict[str, Any]]]) -> dict[str, d
 @dataclass(frozen=True, slots=True)
 class Taxonomy:
     categories: Annotated[dict[str, Category], BeforeValidator(_flatten_groups)]
+    non_food_terms: Terms
     families: tuple[Family, ...]
     sources: tuple[SourceEntry, ...]
 

@@ -40,7 +40,8 @@ categories:
     Condensed milk: { energy: [250, 460], carbs: [40, 85], sugar_floor: 23 }
     Coconut milk and cream: { energy: [40, 420], fat: [4, 40], protein: [0, 5] }
     Coffee creamer: { energy: [45, 340], energy_floor: 60 }
-    Powdered milk and creamer: { energy: [340, 800] }
+    Powdered milk: { energy: [340, 800] }
+    Powdered creamer: { energy: [340, 800] }
   Dairy:
     Yogurt: { energy: [25, 220], sugar_floor: 0.5 }
     Greek yogurt: { energy: [40, 220], sugar_floor: 1 }
@@ -219,7 +220,8 @@ categories:
     Meatballs: { energy: [110, 380], protein: [8, 28], carbs: [0, 20], sodium_floor: 50 }
     Beef, pork and lamb cuts: { energy: [75, 600], protein: [7, 36], carbs: [0, 8], sodium_floor: 20 }
     Barbecue and cooked meats: { energy: [85, 420], protein: [7, 36], sodium: [150, 2500] }
-    Canned meat and pate: { energy: [90, 480], protein: [5, 30], sodium_floor: 125 }
+    Pate and meat spreads: { energy: [90, 480], protein: [5, 30], sodium_floor: 125 }
+    Canned meat: { energy: [90, 480], protein: [5, 30], sodium_floor: 125 }
   Poultry:
     Raw chicken and turkey: { energy: [70, 330], protein: [12, 30], carbs: [0, 6], sodium_floor: 20 }
     Cooked chicken: { energy: [65, 300], protein: [10, 36], carbs: [0, 12], sodium_floor: 30 }
@@ -295,6 +297,7 @@ categories:
     Bread and biscuit mixes: { energy: [250, 560] }
     Pancake and waffle mixes: { energy: [250, 560], sodium_floor: 30 }
     Breadcrumbs and coatings: { energy: [230, 500] }
+    Cookie decorating kits: { energy: [255, 640], sugar_floor: 15 }
     Cookie dough: { energy: [300, 560], sugar_floor: 8 }
     Pie crusts and pastry dough: { energy: [220, 580], carbs: [25, 80] }
     Ice cream cones: { energy: [330, 520], carbs: [68, 100] }
@@ -313,6 +316,9 @@ categories:
   Baby food:
     Baby purees and meals: { energy: [20, 160], sugar_floor: 0.5 }
     Baby snacks and cereal: { energy: [300, 540] }
+
+# A name with one of these terms gets no category, so that a drug is never offered in place of a food.
+non_food_terms: cbd, thc, melatonin, cough, throat drop, laxative
 
 # Families of categories that share head nouns. Terms are separated by commas and have at most three
 # words. Case, accents, plurals, punctuation and the words "and", "n", "of" and "the" are ignored.
@@ -576,7 +582,7 @@ families:
     rules:
       - category: Coffee creamer
         unless: powder, powdered
-      - category: Powdered milk and creamer
+      - category: Powdered creamer
   - nouns: eggnog, nog
     rules:
       - category: Flavored milk and eggnog
@@ -605,7 +611,7 @@ families:
         keywords: chocolate, strawberry, vanilla, banana, flavored, flavoured, coffee, choco, cocoa,
           mocha, caramel, cookie, orange, maple, cinnamon, mint, pumpkin, horchata, berry, mango,
           honey
-      - category: Powdered milk and creamer
+      - category: Powdered milk
         nouns: milk powder, dry milk, powdered milk
         keywords: dry, powder, powdered, dried, instant
       - category: Dairy milk
@@ -939,9 +945,11 @@ families:
   - nouns: cookie, shortbread, macaroon, macaron, biscotti, meringue, gingersnap, ginger snap,
       stroopwafel, wafel, pizzelle, ladyfinger, lady finger, digestives, cookie bar, fig bar,
       amaretti, custard cream, bourbon cream, ginger nut, wafer, wafer roll, wafer bar,
-      sandwich creme, cookie sandwich, cookie kit, house kit
+      sandwich creme, cookie sandwich
     flavors: gingerbread, snickerdoodle
     rules:
+      - category: Cookie decorating kits
+        nouns: cookie kit, house kit
       - category: Baby snacks and cereal
         keywords: teether, teething, toddler, infant
       - category: Cookie dough
@@ -1138,7 +1146,6 @@ families:
     rules:
       - category: Fruit snacks
   - nouns: candy, confection, confectionery
-    unless: cough, throat, melatonin, supplement
     rules:
       - category: Hard and novelty candy
         nouns: lollipop, lolly, sucker, candy cane, jawbreaker, lozenge, lollypop
@@ -1311,10 +1318,11 @@ families:
       - category: Pizza
   - nouns: sandwich, sub, hoagie, panini, cheeseburger, slider, calzone, stromboli, hot pocket,
       gyro, cheesesteak
+    flavors: club
     never_subordinate: true
     rules:
       - category: Buns and rolls
-        keywords: bakery bread
+        keywords: bakery bread, par baked, split top, hinge
         unless: *fillings
       - category: Breakfast sandwiches
         keywords: breakfast, egg cheese, sausage egg, bacon egg, egg white, biscuit, muffin
@@ -1451,7 +1459,7 @@ families:
       - category: Meat substitutes
         keywords: &meatless vegan, vegetarian, meatless, plant based, plant protein, veggie,
           meat free, soy chorizo
-      - category: Canned meat and pate
+      - category: Canned meat
         keywords: vienna
       - category: Hot dogs
         nouns: hot dog, hotdog, frankfurter, wiener, weiner
@@ -1483,10 +1491,11 @@ families:
       - category: Meat substitutes
         keywords: *meatless
       - category: Deli beef and bologna
-  - nouns: luncheon meat, pate, potted meat, spam, corned beef hash, luncheon loaf, scrapple,
-      ham spread, rillettes, terrine, liver mousse
+  - nouns: luncheon meat, spam, corned beef hash, luncheon loaf, scrapple
     rules:
-      - category: Canned meat and pate
+      - category: Pate and meat spreads
+        nouns: pate, potted meat, ham spread, rillettes, terrine, liver mousse
+      - category: Canned meat
   - flavors: bacon, rasher, lardon, salt pork
     unless: scallop, scramble, egg, kit
     rules:
@@ -1564,7 +1573,7 @@ families:
         keywords: *meatless
       - category: Deli beef and bologna
         keywords: deli
-      - category: Canned meat and pate
+      - category: Canned meat
         keywords: canned
       - category: Burgers and ground meat
         keywords: ground, mince, minced
@@ -1767,7 +1776,7 @@ families:
     rules:
       - category: Cooking pastes
         keywords: yeast
-      - category: Canned meat and pate
+      - category: Pate and meat spreads
         keywords: beef, chicken, liver, meat
       - category: Cream cheese and spreads
         keywords: cream cheese, cheese, cheddar, pimento
