@@ -78,3 +78,18 @@ def test_equal_matches_are_ordered_by_score_and_id(session, search_names):
     create_product(session, "First Flakes", id=UUID(int=2))
 
     assert search_names("flakes") == ["First Flakes", "Second Flakes", "Third Flakes"]
+
+
+def test_heart_healthy_lists_staples_before_diet_soda(session, search_names):
+    create_product(session, "Diet Cola", protein_g=None)
+    create_product(session, "Black Beans", protein_g=6, sodium_mg=200)
+
+    assert search_names("heart healthy") == ["Black Beans", "Diet Cola"]
+
+
+def test_ingredient_filter_keeps_the_order_of_completeness_and_score(session, search_names):
+    create_product(session, "Incomplete", id=UUID(int=1), sugar_g=None)
+    create_product(session, "Score 2", id=UUID(int=2), **HIGH_SCORE)
+    create_product(session, "Score 0", id=UUID(int=3))
+
+    assert search_names("", include="corn") == ["Score 0", "Score 2", "Incomplete"]
