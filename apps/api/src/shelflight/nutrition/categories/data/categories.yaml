@@ -998,7 +998,8 @@ families:
       - category: Vegetable and grain chips
         keywords: sweet potato, veggie, vegetable, pita, bagel, plantain, tostones, kale, bean,
           lentil, pea, chickpea, hummus, beet, cassava, yuca, taro, rice, quinoa, multigrain,
-          protein, carrot, mushroom, cauliflower, grain, poppadom, papadum, okra, broccoli, soy
+          protein, carrot, mushroom, cauliflower, grain, poppadom, papadum, okra, broccoli, soy,
+          sorghum
       - category: Potato chips
         keywords: potato, kettle
       - category: Fruit chips

@@ -72,7 +72,7 @@
   terms: 143, fast green, green lake|dye|color? no|number? 3
 - code: E171
   name: Titanium dioxide
-  concern: EFSA said in 2021 that it could not rule out DNA damage and no longer deems it safe.
+  concern: The EU’s food safety agency could not rule out DNA damage, and no longer deems it safe.
   conflicting_diets: [natural]
   terms: 171, titanium dioxide|oxide
 
@@ -99,64 +99,64 @@
   substitutes: ammonia caustic
 - code: E249-E250
   name: Nitrites
-  concern: IARC rates them a probable carcinogen when they form nitroso compounds in the body.
+  concern: The WHO’s cancer agency says that they can form probable carcinogens in the body.
   conflicting_diets: [natural]
   terms: 249|250, nitrite
 - code: E251-E252
   name: Nitrates
-  concern: IARC rates them a probable carcinogen when they form nitroso compounds in the body.
+  concern: The WHO’s cancer agency says that they can form probable carcinogens in the body.
   conflicting_diets: [natural]
   terms: 251|252, nitrate, saltpeter, saltpetre
   # Vitamin B1.
   substitutes: mono thiamin thiamine
 - code: E310
   name: Propyl gallate
-  concern: EFSA set a daily limit in 2014 from a study in rats, with no concern at current uses.
+  concern: EU scientists set a daily limit from a study in rats, with no concern at current uses.
   conflicting_diets: [natural]
   terms: 310, propyl gallate
 - code: E319
   name: TBHQ
-  concern: EFSA found that children could exceed its daily limit at permitted, not actual, levels.
+  concern: EU scientists found that children could exceed its daily limit at permitted levels.
   conflicting_diets: [natural]
   terms: 319, tbhq, butylhydroquinone, hydroquinone
 - code: E320
   name: BHA
-  concern: IARC rates it a possible carcinogen, from rodent studies that may not apply to people.
+  concern: The WHO’s cancer agency rates it a possible carcinogen, from studies in rodents only.
   conflicting_diets: [natural]
   terms: 320, bha, hydroxyanisole, hydroxy anisole
 - code: E321
   name: BHT
-  concern: EFSA set a daily limit after studies in rats found liver and reproductive effects.
+  concern: EU scientists set a daily limit after studies in rats found liver and reproductive effects.
   conflicting_diets: [natural]
   terms: 321, bht, hydroxytoluene, hydroxy toluene
 
 # Phosphates
 - code: E338
   name: Phosphoric acid
-  concern: EFSA found in 2019 that total phosphate intake can exceed its safe level in children.
+  concern: EU scientists found in 2019 that some children get more phosphate than is advisable.
   terms: 338, phosphoric|orthophosphoric acid
 - code: E339-E343
   name: Phosphates
-  concern: EFSA found in 2019 that total phosphate intake can exceed its safe level in children.
+  concern: EU scientists found in 2019 that some children get more phosphate than is advisable.
   terms: 339|340|341|342|343, phosphate, orthophosphate, monophosphate
   # Modified starches, iron and vitamins.
   substitutes: starch distarch monostarch ferric ferrous iron riboflavin ascorbyl 5
 - code: E450-E452
   name: Polyphosphates
-  concern: EFSA found in 2019 that total phosphate intake can exceed its safe level in children.
+  concern: EU scientists found in 2019 that some children get more phosphate than is advisable.
   terms: >-
     450|451|452, diphosphate, pyrophosphate, triphosphate, tripolyphosphate, polyphosphate,
     metaphosphate, hexametaphosphate, pyro|poly|tripoly|hexameta phosphate
   substitutes: ferric iron
 - code: E541
   name: Sodium aluminum phosphate
-  concern: EFSA found in 2008 that many Europeans likely exceed its weekly limit for aluminum.
+  concern: EU scientists found in 2008 that many people likely exceed the limit for aluminum.
   terms: 541, aluminum|aluminium phosphate
 
 # Thickeners, emulsifiers and fats
 - code: E407
   name: Carrageenan
-  concern: EFSA made its daily limit temporary in 2018 and asked for more safety data.
+  concern: EU scientists made its daily limit temporary in 2018 and asked for more safety data.
   terms: 407, carrageenan, carrageen, carragenan, carageenan, processed eucheuma
 - code: E433
   name: Polysorbate 80
@@ -181,7 +181,7 @@
 # Flour treatments and flavor enhancers
 - code: E924
   name: Potassium bromate
-  concern: IARC rates it a possible carcinogen; the EU and Canada do not permit it in flour.
+  concern: The WHO’s cancer agency rates it a possible carcinogen; the EU and Canada ban it.
   terms: 924, bromate, bromated
 - code: E927a
   name: Azodicarbonamide

@@ -8,7 +8,7 @@
   terms: 950, acesulfame, acesulphame, ace k
 - code: E951
   name: Aspartame
-  concern: IARC rates it a possible carcinogen on limited evidence; people with PKU must avoid it.
+  concern: A WHO agency saw limited evidence of a cancer risk; people with PKU must avoid it.
   conflicting_diets: [natural]
   terms: 951|962, aspartame, nutrasweet
 - code: E952
@@ -74,5 +74,5 @@
   terms: 967, xylitol
 - code: E968
   name: Erythritol
-  concern: EFSA set a daily limit in 2023 because larger amounts cause diarrhea.
+  concern: EU scientists set a daily limit in 2023 because larger amounts cause diarrhea.
   terms: 968, erythritol
