@@ -158,14 +158,25 @@ describe('filters parsed from the query', () => {
     expect(String(getLastAlternativesQuery(api))).toBe('exclude=peanuts&diet=vegan');
   });
 
-  test('do not reach the next search when a filter is added to them', async () => {
+  test('do not reach the next search', async () => {
+    const { api } = await renderAsPeanutAvoider(RESULTS_URL);
+    await screen.findByText('No gluten');
+
+    await submitSearch('soup');
+
+    expect(String(getLastSearchQuery(api))).toBe('q=soup&exclude=peanuts&page=1');
+  });
+
+  test('last for the session once they are applied in the sheet', async () => {
     const { api } = await renderAsPeanutAvoider(RESULTS_URL);
     await screen.findByText('No gluten');
     await toggleFilter('Soy');
 
     await submitSearch('soup');
 
-    expect(String(getLastSearchQuery(api))).toBe('q=soup&exclude=peanuts&exclude=soy&page=1');
+    expect(String(getLastSearchQuery(api))).toBe(
+      'q=soup&exclude=gluten&exclude=peanuts&exclude=soy&diet=vegan&page=1',
+    );
   });
 });
 

@@ -1,5 +1,5 @@
 import { countFilters } from '@/modules/filters/lib/filterEntries';
-import { mergeFilters, subtractFilters } from '@/modules/filters/lib/searchFilters';
+import { subtractFilters } from '@/modules/filters/lib/searchFilters';
 import type { SearchFilters } from '@/shared/lib/generated';
 
 import { startFilteredSearch } from './startSearch';
@@ -19,9 +19,6 @@ export interface CurrentSearch {
  * come from a phrase in the query, so a removal continues from the keywords.
  */
 export function refineSearch(search: CurrentSearch, editedFilters: SearchFilters): void {
-  const removedFilters = subtractFilters(search.appliedFilters, editedFilters);
-  const addedFilters = subtractFilters(editedFilters, search.appliedFilters);
-
-  if (countFilters(removedFilters) > 0) startFilteredSearch(search.keywords, editedFilters);
-  else startFilteredSearch(search.query, mergeFilters(search.requestedFilters, addedFilters));
+  const hasRemoval = countFilters(subtractFilters(search.appliedFilters, editedFilters)) > 0;
+  startFilteredSearch(hasRemoval ? search.keywords : search.query, editedFilters);
 }
