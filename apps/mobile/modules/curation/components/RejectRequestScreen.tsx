@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { createTextSchema } from '@/modules/product-requests/lib/createTextSchema';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { AlertDialog } from '@/shared/components/AlertDialog';
 import { AppText } from '@/shared/components/AppText';
@@ -16,6 +15,7 @@ import { FormScrollView } from '@/shared/components/FormScrollView';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { createTextSchema } from '@/shared/lib/createTextSchema';
 import { rejectProductRequest, type RequestRejection } from '@/shared/lib/generated';
 import { navigateBack } from '@/shared/lib/navigateBack';
 

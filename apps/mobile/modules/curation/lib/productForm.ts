@@ -1,7 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createTextSchema } from '@/modules/product-requests/lib/createTextSchema';
+import { createTextSchema } from '@/shared/lib/createTextSchema';
 import { Allergen, ServingUnit, type EditableProduct } from '@/shared/lib/generated';
 import { parseDecimal } from '@/shared/lib/parseDecimal';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema } from './createTextSchema';
+import { createTextSchema } from '@/shared/lib/createTextSchema';
 
 export const MAX_PHOTO_COUNT = 3;
 export const MAX_NOTES_LENGTH = 500;

@@ -16,10 +16,7 @@ export function DataAttribution({ products }: { products: Pick<ProductSummary, '
       </AppText>
       <View className="flex-row flex-wrap justify-center gap-x-4">
         <ExternalLink label="Open Food Facts" url="https://world.openfoodfacts.org" />
-        <ExternalLink
-          label="Database license"
-          url="https://opendatacommons.org/licenses/odbl/1-0/"
-        />
+        <ExternalLink label="Data license" url="https://opendatacommons.org/licenses/odbl/1-0/" />
         <ExternalLink label="Photo license" url="https://creativecommons.org/licenses/by-sa/3.0/" />
       </View>
     </View>

@@ -3,11 +3,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { useMemberMutation } from '@/modules/session/hooks/useMemberMutation';
 import type { ButtonProps } from '@/shared/components/Button';
+import { ConfirmedActionButton } from '@/shared/components/ConfirmedActionButton';
 import { hideReview, type ReviewResponse } from '@/shared/lib/generated';
 import { showToast } from '@/shared/lib/toast';
 
 import { removeCachedReview } from '../lib/reviewCache';
-import { ConfirmedActionButton } from './ConfirmedActionButton';
 
 interface HideReviewButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
   review: ReviewResponse;

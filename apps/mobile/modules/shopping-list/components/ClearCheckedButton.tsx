@@ -1,36 +1,22 @@
-import { useState } from 'react';
-
-import { AlertDialog } from '@/shared/components/AlertDialog';
-import { Button } from '@/shared/components/Button';
+import { ConfirmedActionButton } from '@/shared/components/ConfirmedActionButton';
 import { formatCount } from '@/shared/lib/formatting';
 
 import { useClearChecked } from '../hooks/useClearChecked';
 
 export function ClearCheckedButton({ checkedCount }: { checkedCount: number }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const clearChecked = useClearChecked();
+  const { mutate, isPending } = useClearChecked();
 
   return (
-    <>
-      <Button
-        label="Clear checked"
-        variant="text"
-        size="small"
-        isLoading={clearChecked.isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      <AlertDialog
-        isVisible={isConfirming}
-        title={`Remove ${formatCount(checkedCount, 'checked item')}?`}
-        message="Everything you still need stays on your list."
-        confirmLabel="Remove"
-        isDestructive
-        onConfirm={() => {
-          setIsConfirming(false);
-          clearChecked.mutate();
-        }}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmedActionButton
+      label="Clear checked"
+      variant="text"
+      isLoading={isPending}
+      dialog={{
+        title: `Remove ${formatCount(checkedCount, 'checked item')}?`,
+        message: 'Everything you still need stays on your list.',
+        confirmLabel: 'Remove',
+      }}
+      onConfirm={mutate}
+    />
   );
 }

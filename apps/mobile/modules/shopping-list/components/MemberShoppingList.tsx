@@ -8,13 +8,13 @@ import { SessionExpiredNotice } from '@/modules/session/components/SessionExpire
 import { useHasActiveSession } from '@/modules/session/stores/sessionStore';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
+import { ProgressBar } from '@/shared/components/ProgressBar';
 import { QueryList } from '@/shared/components/QueryList';
 import { TabScreenTitle } from '@/shared/components/TabScreenTitle';
 
 import { useItemDeletion } from '../hooks/useItemDeletion';
 import { useShoppingList } from '../hooks/useShoppingList';
 import { enqueueCheck } from '../stores/checkQueueStore';
-import { CartProgressBar } from './CartProgressBar';
 import { ClearCheckedButton } from './ClearCheckedButton';
 import { GuestShoppingList } from './GuestShoppingList';
 import { ShoppingListRow } from './ShoppingListRow';
@@ -47,7 +47,14 @@ export function MemberShoppingList({ userId }: { userId: string }) {
       >
         {checkedCount > 0 && <ClearCheckedButton checkedCount={checkedCount} />}
       </TabScreenTitle>
-      {itemCount > 0 && <CartProgressBar checkedCount={checkedCount} itemCount={itemCount} />}
+      {itemCount > 0 && (
+        <ProgressBar
+          accessibilityLabel="Items in your cart"
+          value={checkedCount}
+          maxValue={itemCount}
+          className="mx-gutter mb-stack"
+        />
+      )}
       <QueryList
         query={query}
         items={items}

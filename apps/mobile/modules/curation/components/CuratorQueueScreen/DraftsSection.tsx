@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
-import { ProductThumbnail } from '@/modules/products/components/ProductThumbnail';
+import { ProductSummaryLayout } from '@/modules/products/components/ProductSummaryLayout';
 import { ProductTitle } from '@/modules/products/components/ProductTitle';
 import { TrafficLightRow } from '@/modules/products/components/TrafficLightRow';
 import { PressableCard } from '@/shared/components/Card';
@@ -16,23 +16,24 @@ import { queryKeys } from '@/shared/lib/query/queryKeys';
 import { useQueuePages } from '../../hooks/useQueuePages';
 
 function DraftCard({ draft }: { draft: ProductSummary }) {
+  const title = (
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <ProductTitle product={draft} />
+      </View>
+      <ChevronRight size={20} color={colorTokens.ink.secondary} />
+    </View>
+  );
+
   return (
     <PressableCard
       aria-label={`Edit ${draft.name}`}
-      className="flex-row gap-3"
       onPress={() => router.push(`/curator/products/${draft.id}`)}
     >
       {/* A draft's image is private, so its public address would fail to load. */}
-      <ProductThumbnail product={{ ...draft, imageUrl: null }} size={72} />
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row gap-2">
-          <View className="flex-1">
-            <ProductTitle product={draft} />
-          </View>
-          <ChevronRight size={20} color={colorTokens.ink.secondary} />
-        </View>
+      <ProductSummaryLayout product={{ ...draft, imageUrl: null }} thumbnailSize={72} title={title}>
         <TrafficLightRow trafficLights={draft.trafficLights} />
-      </View>
+      </ProductSummaryLayout>
     </PressableCard>
   );
 }

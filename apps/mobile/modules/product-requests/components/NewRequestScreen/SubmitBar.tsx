@@ -7,6 +7,7 @@ import { ActionBar } from '@/shared/components/ActionBar';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
+import { ProgressBar } from '@/shared/components/ProgressBar';
 
 import type { UploadProgress } from '../../api/submitRequest';
 import type { RequestSubmission } from '../../hooks/useRequestSubmission';
@@ -30,17 +31,7 @@ function UploadStatus({ photoIndex, photoCount, fraction }: UploadProgress) {
           {percentage}%
         </AppText>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Upload"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percentage}
-        className="h-1.5 overflow-hidden rounded-full bg-line-subtle"
-      >
-        <View className="h-full bg-brand-action" style={{ width: `${percentage}%` }} />
-      </View>
+      <ProgressBar accessibilityLabel="Upload" value={percentage} maxValue={100} />
     </View>
   );
 }

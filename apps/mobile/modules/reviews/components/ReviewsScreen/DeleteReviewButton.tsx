@@ -2,13 +2,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useMemberMutation } from '@/modules/session/hooks/useMemberMutation';
+import { ConfirmedActionButton } from '@/shared/components/ConfirmedActionButton';
 import { deleteReview, type ReviewResponse } from '@/shared/lib/generated';
 import { hasHttpStatus } from '@/shared/lib/http/HttpRequestError';
 import { queryKeys } from '@/shared/lib/query/queryKeys';
 import { showToast } from '@/shared/lib/toast';
 
 import { removeCachedReview } from '../../lib/reviewCache';
-import { ConfirmedActionButton } from '../ConfirmedActionButton';
 
 async function deleteReviewIfPresent(reviewId: string): Promise<void> {
   try {

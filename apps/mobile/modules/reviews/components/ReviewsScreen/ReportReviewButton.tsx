@@ -1,10 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
 
 import { useMemberMutation } from '@/modules/session/hooks/useMemberMutation';
+import { ConfirmedActionButton } from '@/shared/components/ConfirmedActionButton';
 import { reportReview, type ReviewResponse } from '@/shared/lib/generated';
 import { showToast } from '@/shared/lib/toast';
-
-import { ConfirmedActionButton } from '../ConfirmedActionButton';
 
 export function ReportReviewButton({ review }: { review: ReviewResponse }) {
   const { mutate, isPending, isSuccess } = useMemberMutation({

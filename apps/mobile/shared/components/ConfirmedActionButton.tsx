@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { AlertDialog, type AlertDialogProps } from '@/shared/components/AlertDialog';
-import { Button, type ButtonProps } from '@/shared/components/Button';
+import { AlertDialog, type AlertDialogProps } from './AlertDialog';
+import { Button, type ButtonProps } from './Button';
 
 interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress'> {
   dialog: Pick<AlertDialogProps, 'title' | 'message' | 'confirmLabel'>;
