@@ -1,12 +1,7 @@
 import type { NutrientTable } from '@/shared/lib/generated';
 
-export type NutrientName = keyof NutrientTable;
-
-/** The quantity of food that a table of amounts describes. */
-export type NutrientBasis = 'perServing' | 'per100g';
-
 /** A nutrition table as typed. An empty string is an unknown value. */
-export type NutrientAmounts = Record<NutrientName, string>;
+export type NutrientAmounts = Record<keyof NutrientTable, string>;
 
 /** In the order of a US Nutrition Facts label, from which a curator copies them. */
 export const NUTRIENT_FIELDS = [
