@@ -145,3 +145,7 @@ def test_ingredient_words_are_never_changed(ingredients):
     formatted = format_ingredients(ingredients)
 
     assert re.findall(r"\w+", formatted.upper()) == re.findall(r"\w+", ingredients)
+
+
+def test_decomposed_accent_does_not_start_a_word():
+    assert format_name("JALAPEN\u0303O CHIPS", "") == "Jalapeño Chips"

@@ -2,6 +2,7 @@
 
 import html
 import re
+import unicodedata
 
 # html.unescape alone also decodes entities that have no semicolon, as in "LIGHT&REGULAR".
 _HTML_ENTITY = re.compile(r"&#?\w+;")
@@ -13,6 +14,8 @@ _TRADEMARK_SIGN = re.compile(r"[®™©](?!\w)")
 
 def clean_text(text: str) -> str:
     """Decode HTML entities, drop trademark signs, and collapse whitespace and repeated quotes."""
-    decoded = _HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text)
+    decoded = _HTML_ENTITY.sub(
+        lambda match: html.unescape(match[0]), unicodedata.normalize("NFC", text)
+    )
     visible = _TRADEMARK_SIGN.sub("", decoded.replace(_SPREADSHEET_LINE_BREAK, " "))
     return " ".join(_REPEATED_QUOTES.sub('"', visible).split())
