@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/modules/session/components/SignInScreen';
+export { SignInModal as default } from '@/modules/session/components/SignInModal';

@@ -2,7 +2,7 @@ import compass from '@iconify-icons/fluent-emoji-flat/compass';
 import { router } from 'expo-router';
 
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenScrollView } from '@/shared/components/ScreenScrollView';
@@ -12,13 +12,13 @@ export function NotFoundScreen() {
     <Screen>
       <NavigationHeader />
       <ScreenScrollView>
-        <EmptyState
+        <EmptyStateView
           illustration={compass}
           title="We can’t find that page"
           message="The link may be incomplete or out of date."
         >
           <Button label="Search for a food" onPress={() => router.dismissTo('/')} />
-        </EmptyState>
+        </EmptyStateView>
       </ScreenScrollView>
     </Screen>
   );

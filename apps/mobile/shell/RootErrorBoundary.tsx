@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
 
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenScrollView } from '@/shared/components/ScreenScrollView';
 import { deleteStoredCache } from '@/shared/lib/query/cachePersistence';
@@ -34,14 +34,14 @@ export class RootErrorBoundary extends Component<RootErrorBoundaryProps> {
     return (
       <Screen>
         <ScreenScrollView>
-          <EmptyState
+          <EmptyStateView
             illustration={adhesiveBandage}
             tone="amber"
             title="Something went wrong"
             message="Your list and the allergens you avoid are still saved."
           >
             <Button label="Restart ShelfLight" onPress={this.restartApp} />
-          </EmptyState>
+          </EmptyStateView>
         </ScreenScrollView>
       </Screen>
     );

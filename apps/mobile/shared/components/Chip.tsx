@@ -84,6 +84,6 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove: ()
   );
 }
 
-export function ChipGroup({ children }: PropsWithChildren) {
+export function ChipRow({ children }: PropsWithChildren) {
   return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
 }

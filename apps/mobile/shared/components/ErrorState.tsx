@@ -7,7 +7,7 @@ import { hasHttpStatus, HttpRequestError } from '@/shared/lib/http/HttpRequestEr
 import { navigateBack } from '@/shared/lib/navigateBack';
 
 import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { EmptyStateView } from './EmptyStateView';
 
 interface ErrorStateProps {
   error: Error;
@@ -19,36 +19,36 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
 
   if (hasHttpStatus(error, 404)) {
     return (
-      <EmptyState
+      <EmptyStateView
         illustration={magnifyingGlass}
         tone="neutral"
         title="Nothing here"
         message={error.message}
       >
         <Button label="Go back" onPress={navigateBack} />
-      </EmptyState>
+      </EmptyStateView>
     );
   }
   if (error instanceof HttpRequestError && error.kind === 'offline') {
     return (
-      <EmptyState
+      <EmptyStateView
         illustration={satelliteAntenna}
         tone="neutral"
         title="Not available offline"
         message={error.message}
       >
         {retryButton}
-      </EmptyState>
+      </EmptyStateView>
     );
   }
   return (
-    <EmptyState
+    <EmptyStateView
       illustration={warning}
       tone="amber"
       title="That didn’t load"
       message={error.message}
     >
       {retryButton}
-    </EmptyState>
+    </EmptyStateView>
   );
 }

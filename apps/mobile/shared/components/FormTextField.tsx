@@ -5,17 +5,17 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
-import { TextField, type TextFieldProps } from './TextField';
+import { TextInputField, type TextInputFieldProps } from './TextInputField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
-  TextFieldProps,
+  TextInputFieldProps,
   'ref' | 'value' | 'onChangeText' | 'onBlur' | 'error'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }
 
-/** A `TextField` bound to a string field of a react-hook-form form. */
+/** A `TextInputField` bound to a string field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
@@ -27,7 +27,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
 
   return (
-    <TextField
+    <TextInputField
       ref={ref}
       value={value}
       onChangeText={onChange}

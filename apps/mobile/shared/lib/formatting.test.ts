@@ -1,10 +1,4 @@
-import {
-  formatAmount,
-  formatCount,
-  formatList,
-  formatMonth,
-  formatRelativeTime,
-} from './formatting';
+import { formatAmount, formatCount, formatList, formatMonth, formatTimeAgo } from './formatting';
 
 test.each([
   [0, '0\u00A0mg'],
@@ -35,7 +29,7 @@ test('keeps the month of a date on its first day', () => {
   expect(formatMonth('2026-04-01')).toBe('April 2026');
 });
 
-describe('formatRelativeTime at noon on April 15', () => {
+describe('formatTimeAgo at noon on April 15', () => {
   beforeEach(() => jest.useFakeTimers({ now: new Date('2026-04-15T12:00') }));
   afterEach(() => jest.useRealTimers());
 
@@ -47,6 +41,6 @@ describe('formatRelativeTime at noon on April 15', () => {
     ['2026-04-13T23:00', '2 days ago'],
     ['2026-04-08T12:00', 'Apr 8, 2026'],
   ])('formats %s as "%s"', (timestamp, expected) => {
-    expect(formatRelativeTime(timestamp)).toBe(expected);
+    expect(formatTimeAgo(timestamp)).toBe(expected);
   });
 });

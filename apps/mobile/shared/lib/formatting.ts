@@ -38,7 +38,7 @@ export function formatMonth(isoDate: string): string {
 }
 
 /** Returns "2 hours ago" or "Yesterday" within the last week, and "Apr 3, 2026" before it. */
-export function formatRelativeTime(isoTimestamp: string): string {
+export function formatTimeAgo(isoTimestamp: string): string {
   const now = new Date();
   const date = new Date(isoTimestamp);
   const minuteCount = differenceInMinutes(now, date);

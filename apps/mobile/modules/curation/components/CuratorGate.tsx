@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { SignInPrompt } from '@/modules/session/components/SignInPrompt';
 import { useCurrentUser } from '@/modules/session/stores/sessionStore';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenScrollView } from '@/shared/components/ScreenScrollView';
@@ -22,13 +22,13 @@ export function CuratorGate({ children }: { children: (curatorId: string) => Rea
       <NavigationHeader />
       <ScreenScrollView>
         {user ? (
-          <EmptyState
+          <EmptyStateView
             illustration={locked}
             title={TITLE}
             message="Curators are the ShelfLight staff who add and correct products. If a food is missing, you can ask them to add it."
           >
             <Button label="Request a product" onPress={() => router.replace('/requests/new')} />
-          </EmptyState>
+          </EmptyStateView>
         ) : (
           <SignInPrompt
             illustration={locked}

@@ -10,7 +10,7 @@ import { AlertDialog } from '@/shared/components/AlertDialog';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { Chip, ChipGroup } from '@/shared/components/Chip';
+import { Chip, ChipRow } from '@/shared/components/Chip';
 import { FormScrollView } from '@/shared/components/FormScrollView';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
@@ -66,7 +66,7 @@ function RejectionForm() {
         </View>
         <Card>
           <FormTextField control={control} name="reason" label="Reason" multiline />
-          <ChipGroup>
+          <ChipRow>
             {COMMON_REASONS.map(({ label, sentence }) => (
               <Chip
                 key={label}
@@ -75,7 +75,7 @@ function RejectionForm() {
                 onPress={() => appendSentence(sentence)}
               />
             ))}
-          </ChipGroup>
+          </ChipRow>
         </Card>
       </FormScrollView>
       <ActionBar>

@@ -8,7 +8,7 @@ import { ProductCard } from '@/modules/products/components/ProductCard';
 import { ReviewBody } from '@/modules/reviews/components/ReviewBody';
 import { Button } from '@/shared/components/Button';
 import { Divider } from '@/shared/components/Card';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { TabScreenTitle } from '@/shared/components/TabScreenTitle';
@@ -20,13 +20,13 @@ const REVIEW_LINE_COUNT = 4;
 
 function NoEntries() {
   return (
-    <EmptyState
+    <EmptyStateView
       illustration={compass}
       title="No finds yet"
       message="Foods show up here when a shopper rates them 4 stars or more. Yours could be the first."
     >
       <Button label="Find a food to review" onPress={() => router.navigate('/')} />
-    </EmptyState>
+    </EmptyStateView>
   );
 }
 

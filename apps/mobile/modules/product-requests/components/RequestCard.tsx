@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ProductTitle } from '@/modules/products/components/ProductTitle';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { formatRelativeTime } from '@/shared/lib/formatting';
+import { formatTimeAgo } from '@/shared/lib/formatting';
 import type { ProductRequestResponse } from '@/shared/lib/generated';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -44,7 +44,7 @@ function RequestPhotos({ request: { name, photoKeys } }: { request: ProductReque
 /** Shows what the author of a request sent; `children` go below it. */
 export function RequestCard({ request, statusTag, children }: RequestCardProps) {
   const { name, brand, store, notes, createdAt } = request;
-  const details = [formatRelativeTime(createdAt), store && `Seen at ${store}`].filter(Boolean);
+  const details = [formatTimeAgo(createdAt), store && `Seen at ${store}`].filter(Boolean);
 
   return (
     <Card role="group" aria-label={name} className="gap-2.5">

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Tag } from '@/shared/components/Tag';
 
-import { getScoreTone, isScoreIncomplete, type ScoredProduct } from '../lib/healthScore';
+import { selectScoreTone, isScoreIncomplete, type ScoredProduct } from '../lib/healthScore';
 
 export function ScoreBadge({ product }: { product: ScoredProduct }) {
   const label = `Score ${product.healthScore}`;
@@ -10,7 +10,7 @@ export function ScoreBadge({ product }: { product: ScoredProduct }) {
 
   return (
     <View accessible role="img" aria-label={`${label} of 8, ${explanation}`}>
-      <Tag label={label} tone={getScoreTone(product)} />
+      <Tag label={label} tone={selectScoreTone(product)} />
     </View>
   );
 }

@@ -13,7 +13,7 @@ export function isScoreIncomplete({ trafficLights }: ScoredProduct): boolean {
   );
 }
 
-export function getScoreTone(product: ScoredProduct): Tone {
+export function selectScoreTone(product: ScoredProduct): Tone {
   if (isScoreIncomplete(product)) return 'neutral';
   if (product.healthScore <= MAX_GREEN_SCORE) return 'green';
   return product.healthScore <= MAX_AMBER_SCORE ? 'amber' : 'red';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { AuthorInitial } from '@/shared/components/AuthorInitial';
 import { StarRating } from '@/shared/components/StarRating';
-import { formatRelativeTime } from '@/shared/lib/formatting';
+import { formatTimeAgo } from '@/shared/lib/formatting';
 import type { ReviewResponse } from '@/shared/lib/generated';
 
 interface ReviewBodyProps {
@@ -22,7 +22,7 @@ export function ReviewBody({ review, numberOfLines }: ReviewBodyProps) {
             {review.authorName}
           </AppText>
           <AppText variant="footnote" color="secondary">
-            {formatRelativeTime(review.createdAt)}
+            {formatTimeAgo(review.createdAt)}
           </AppText>
         </View>
         <StarRating rating={review.rating} />

@@ -1,5 +1,5 @@
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import type { IllustrationSource } from '@/shared/components/Illustration';
 
 import { requestSignIn } from '../lib/signInRequest';
@@ -13,8 +13,8 @@ interface SignInPromptProps {
 /** Replaces a member's content for a guest. Render it in a scroll view. */
 export function SignInPrompt(props: SignInPromptProps) {
   return (
-    <EmptyState {...props}>
+    <EmptyStateView {...props}>
       <Button label="Sign in" onPress={() => void requestSignIn()} />
-    </EmptyState>
+    </EmptyStateView>
   );
 }

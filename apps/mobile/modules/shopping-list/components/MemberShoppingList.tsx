@@ -7,7 +7,7 @@ import { DataAttribution } from '@/modules/products/components/DataAttribution';
 import { SessionExpiredNotice } from '@/modules/session/components/SessionExpiredNotice';
 import { useHasActiveSession } from '@/modules/session/stores/sessionStore';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { QueryList } from '@/shared/components/QueryList';
 import { TabScreenTitle } from '@/shared/components/TabScreenTitle';
@@ -21,12 +21,12 @@ import { ShoppingListRow } from './ShoppingListRow';
 
 function EmptyShoppingList() {
   return (
-    <EmptyState
+    <EmptyStateView
       illustration={shoppingCart}
       title="Your list is empty — add foods from any product page."
     >
       <Button label="Find foods" icon={Search} onPress={() => router.navigate('/')} />
-    </EmptyState>
+    </EmptyStateView>
   );
 }
 

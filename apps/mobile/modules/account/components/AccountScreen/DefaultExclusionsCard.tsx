@@ -4,7 +4,7 @@ import { useOptimisticValue } from '@/modules/session/hooks/useOptimisticValue';
 import { useDefaultExclusions } from '@/modules/session/stores/sessionStore';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
-import { ChipGroup, ToggleChip } from '@/shared/components/Chip';
+import { ChipRow, ToggleChip } from '@/shared/components/Chip';
 import { ALLERGEN_OPTION_LABELS } from '@/shared/constants/labels';
 import { colorTokens } from '@/shared/constants/tokens';
 import { Allergen } from '@/shared/lib/generated';
@@ -41,7 +41,7 @@ export function DefaultExclusionsCard() {
           Left out of new searches and swaps, and flagged everywhere else.
         </AppText>
       </View>
-      <ChipGroup>
+      <ChipRow>
         {Object.values(Allergen).map((allergen) => (
           <ToggleChip
             key={allergen}
@@ -50,7 +50,7 @@ export function DefaultExclusionsCard() {
             onPress={() => toggleAllergen(allergen)}
           />
         ))}
-      </ChipGroup>
+      </ChipRow>
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useDietaryFilters } from '@/modules/filters/hooks/useDietaryFilters';
 import { useOpenDietaryFilters } from '@/modules/filters/hooks/useOpenDietaryFilters';
 import { formatAllergens } from '@/modules/products/lib/allergenWarnings';
-import { Chip, ChipGroup } from '@/shared/components/Chip';
+import { Chip, ChipRow } from '@/shared/components/Chip';
 import { DIET_LABELS } from '@/shared/constants/labels';
 
 export function DietaryFilterChips() {
@@ -20,7 +20,7 @@ export function DietaryFilterChips() {
   ];
 
   return (
-    <ChipGroup>
+    <ChipRow>
       {chips.map(({ label, icon }) => (
         <Chip key={label} label={label} icon={icon} isHighlighted onPress={openDietaryFilters} />
       ))}
@@ -29,6 +29,6 @@ export function DietaryFilterChips() {
         icon={SlidersHorizontal}
         onPress={openDietaryFilters}
       />
-    </ChipGroup>
+    </ChipRow>
   );
 }

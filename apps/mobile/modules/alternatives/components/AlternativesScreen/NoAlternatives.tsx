@@ -5,7 +5,7 @@ import trophy from '@iconify-icons/fluent-emoji-flat/trophy';
 import { useOpenDietaryFilters } from '@/modules/filters/hooks/useOpenDietaryFilters';
 import { AddToListButton } from '@/modules/shopping-list/components/AddToListButton';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { formatCount, formatList } from '@/shared/lib/formatting';
 import type { AlternativesResponse, ProductSummary } from '@/shared/lib/generated';
 import { navigateBack } from '@/shared/lib/navigateBack';
@@ -36,32 +36,32 @@ export function NoAlternatives({
 
   if (emptyReason === 'already_healthiest') {
     return (
-      <EmptyState
+      <EmptyStateView
         illustration={trophy}
         title={ALREADY_HEALTHIEST_TEXT}
         message={describeHealthiest(original)}
       >
         <AddToListButton productId={original.id} />
-      </EmptyState>
+      </EmptyStateView>
     );
   }
 
   if (emptyReason === 'filtered_out') {
     const verb = excludedProductCount === 1 ? 'is' : 'are';
     return (
-      <EmptyState
+      <EmptyStateView
         illustration={shield}
         tone="neutral"
         title={`${formatCount(excludedProductCount, 'healthier option')} ${verb} hidden by your filters`}
         message={`Compared with the foods that remain: ${ALREADY_HEALTHIEST_TEXT}`}
       >
         <Button label="Change filters" variant="secondary" onPress={openDietaryFilters} />
-      </EmptyState>
+      </EmptyStateView>
     );
   }
 
   return (
-    <EmptyState
+    <EmptyStateView
       illustration={label}
       tone="amber"
       title="This label is too incomplete to compare"
@@ -72,6 +72,6 @@ export function NoAlternatives({
       }
     >
       <Button label="Go back" variant="secondary" onPress={navigateBack} />
-    </EmptyState>
+    </EmptyStateView>
   );
 }

@@ -7,7 +7,7 @@ import { ProductSummaryLayout } from '@/modules/products/components/ProductSumma
 import { ProductTitle } from '@/modules/products/components/ProductTitle';
 import { TrafficLightRow } from '@/modules/products/components/TrafficLightRow';
 import { PressableCard } from '@/shared/components/Card';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { PagedList } from '@/shared/components/PagedList';
 import { colorTokens } from '@/shared/constants/tokens';
 import { listDraftProducts, type ProductSummary } from '@/shared/lib/generated';
@@ -47,7 +47,7 @@ export function DraftsSection({ curatorId }: { curatorId: string }) {
       getItemKey={(draft) => draft.id}
       renderItem={(draft) => <DraftCard draft={draft} />}
       emptyState={
-        <EmptyState
+        <EmptyStateView
           illustration={memo}
           title="No drafts to finish"
           message="An approved request waits here until you add its label and publish it."

@@ -6,7 +6,7 @@ import { ReviewBody } from '@/modules/reviews/components/ReviewBody';
 import { ReviewedProduct } from '@/modules/reviews/components/ReviewedProduct';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { PagedList } from '@/shared/components/PagedList';
 import {
   dismissReviewReports,
@@ -53,7 +53,7 @@ export function ReportedReviewsSection({ curatorId }: { curatorId: string }) {
       getItemKey={({ review }) => review.id}
       renderItem={(item) => <ReportedReviewCard key={item.review.id} {...item} />}
       emptyState={
-        <EmptyState
+        <EmptyStateView
           illustration={speechBalloon}
           title="No reported reviews"
           message="When a shopper reports a review, you can hide it or dismiss the report here."

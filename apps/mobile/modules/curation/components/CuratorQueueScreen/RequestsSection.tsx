@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { RequestCard } from '@/modules/product-requests/components/RequestCard';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { PagedList } from '@/shared/components/PagedList';
 import {
   approveProductRequest,
@@ -65,7 +65,7 @@ export function RequestsSection({ curatorId }: { curatorId: string }) {
       // The key stops a recycled card from showing another request's pending approval.
       renderItem={(request) => <PendingRequestCard key={request.id} request={request} />}
       emptyState={
-        <EmptyState
+        <EmptyStateView
           illustration={inboxTray}
           title="No requests waiting"
           message="When a shopper asks for a product, you can approve or reject it here."

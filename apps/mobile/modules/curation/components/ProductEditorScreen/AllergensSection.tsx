@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AllergenTags } from '@/modules/products/components/AllergenTags';
 import { AppText } from '@/shared/components/AppText';
 import { Card, Divider } from '@/shared/components/Card';
-import { ChipGroup, ToggleChip } from '@/shared/components/Chip';
+import { ChipRow, ToggleChip } from '@/shared/components/Chip';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { Notice } from '@/shared/components/Notice';
 import { ALLERGEN_LABELS } from '@/shared/constants/labels';
@@ -34,7 +34,7 @@ function DeclarationField({ control, name, label }: DeclarationFieldProps) {
       <AppText variant="footnote" color="secondary">
         {label}
       </AppText>
-      <ChipGroup>
+      <ChipRow>
         {Object.values(Allergen).map((allergen) => (
           <ToggleChip
             key={allergen}
@@ -43,7 +43,7 @@ function DeclarationField({ control, name, label }: DeclarationFieldProps) {
             onPress={() => toggleAllergen(allergen)}
           />
         ))}
-      </ChipGroup>
+      </ChipRow>
     </View>
   );
 }

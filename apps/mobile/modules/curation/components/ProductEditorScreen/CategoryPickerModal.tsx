@@ -8,12 +8,12 @@ import { Modal, View } from 'react-native';
 import { ProductThumbnail } from '@/modules/products/components/ProductThumbnail';
 import { AppText } from '@/shared/components/AppText';
 import { PressableCard } from '@/shared/components/Card';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { IconButton } from '@/shared/components/IconButton';
 import { QueryList } from '@/shared/components/QueryList';
 import { Screen } from '@/shared/components/Screen';
 import { TabScreenTitle } from '@/shared/components/TabScreenTitle';
-import { TextField } from '@/shared/components/TextField';
+import { TextInputField } from '@/shared/components/TextInputField';
 import { colorTokens } from '@/shared/constants/tokens';
 import { listCategories, type CategoryResponse } from '@/shared/lib/generated';
 import { mergeClassNames } from '@/shared/lib/mergeClassNames';
@@ -77,7 +77,7 @@ export function CategoryPickerModal({
         <TabScreenTitle title="Category">
           <IconButton icon={X} accessibilityLabel="Close" className="-mr-2.5" onPress={onClose} />
         </TabScreenTitle>
-        <TextField
+        <TextInputField
           label="Search categories"
           placeholder="Crackers, yogurt, soup…"
           value={searchText}
@@ -95,7 +95,7 @@ export function CategoryPickerModal({
           getItemKey={(category) => category.name}
           renderItem={(category) => <CategoryOption category={category} {...selection} />}
           emptyState={
-            <EmptyState
+            <EmptyStateView
               illustration={magnifyingGlass}
               title="No category matches"
               message="Try a broader word, such as “cheese” or “snack”."

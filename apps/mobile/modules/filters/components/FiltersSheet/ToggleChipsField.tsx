@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useController } from 'react-hook-form';
 
-import { ChipGroup, ToggleChip } from '@/shared/components/Chip';
+import { ChipRow, ToggleChip } from '@/shared/components/Chip';
 
 import type { FiltersFormControl } from '../../lib/filtersForm';
 
@@ -26,7 +26,7 @@ export function ToggleChipsField({ control, name, labels, icons }: ToggleChipsFi
   }
 
   return (
-    <ChipGroup>
+    <ChipRow>
       {Object.entries(labels).map(([value, label]) => (
         <ToggleChip
           key={value}
@@ -36,6 +36,6 @@ export function ToggleChipsField({ control, name, labels, icons }: ToggleChipsFi
           onPress={() => toggleValue(value)}
         />
       ))}
-    </ChipGroup>
+    </ChipRow>
   );
 }

@@ -6,7 +6,7 @@ import { SessionExpiredNotice } from '@/modules/session/components/SessionExpire
 import { SignInPrompt } from '@/modules/session/components/SignInPrompt';
 import { useCurrentUser, useHasActiveSession } from '@/modules/session/stores/sessionStore';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { IconButton } from '@/shared/components/IconButton';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { QueryList } from '@/shared/components/QueryList';
@@ -32,13 +32,13 @@ function OwnRequestList({ userId }: { userId: string }) {
       renderItem={(request) => <OwnRequestCard request={request} />}
       header={hasActiveSession ? null : <SessionExpiredNotice />}
       emptyState={
-        <EmptyState
+        <EmptyStateView
           illustration={cameraWithFlash}
           title="No requests yet"
           message="Can’t find a food? Send us photos of the pack, and follow its progress here."
         >
           <Button label="Request a product" icon={Plus} onPress={openNewRequest} />
-        </EmptyState>
+        </EmptyStateView>
       }
     />
   );

@@ -7,12 +7,12 @@ import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 
-import type { PhotoCapture } from '../../hooks/usePhotoCapture';
+import type { FormPhotos } from '../../hooks/useFormPhotos';
 import { MAX_PHOTO_COUNT } from '../../lib/requestForm';
 import { PhotoSlots } from './PhotoSlots';
 
 interface PhotosCardProps {
-  capture: PhotoCapture;
+  capture: FormPhotos;
   isEditable: boolean;
 }
 

@@ -9,7 +9,7 @@ import { Screen } from '@/shared/components/Screen';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { showToast } from '@/shared/lib/toast';
 
-import { usePhotoCapture } from '../../hooks/usePhotoCapture';
+import { useFormPhotos } from '../../hooks/useFormPhotos';
 import { useRequestSubmission } from '../../hooks/useRequestSubmission';
 import { createFormValues, requestFormSchema } from '../../lib/requestForm';
 import { getInterruptedRequest } from '../../stores/interruptedRequestStore';
@@ -23,7 +23,7 @@ export function NewRequestScreen() {
     resolver: zodResolver(requestFormSchema),
     defaultValues: getInterruptedRequest() ?? createFormValues(name),
   });
-  const capture = usePhotoCapture(form);
+  const capture = useFormPhotos(form);
   const hasPhotos = capture.photoUris.length > 0;
   const { dialogProps, disableGuard } = useDiscardGuard(form.formState.isDirty || hasPhotos);
   const submission = useRequestSubmission(() => {

@@ -7,7 +7,7 @@ import { useCurrentUser } from '@/modules/session/stores/sessionStore';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 import { NavigationHeader } from '@/shared/components/NavigationHeader';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
@@ -37,7 +37,7 @@ function NoReviews({ hasOwnReview }: { hasOwnReview: boolean }) {
   if (hasOwnReview) return <AppText color="secondary">No one else has reviewed it yet.</AppText>;
 
   return (
-    <EmptyState
+    <EmptyStateView
       illustration={glowingStar}
       title="No reviews yet"
       message="Tried it? Tell other shoppers what you thought."

@@ -1,6 +1,6 @@
 import { listFilterEntries } from '@/modules/filters/lib/filterEntries';
 import { subtractFilters } from '@/modules/filters/lib/searchFilters';
-import { ChipGroup, RemovableChip } from '@/shared/components/Chip';
+import { ChipRow, RemovableChip } from '@/shared/components/Chip';
 
 import { refineSearch, type CurrentSearch } from '../../lib/refineSearch';
 
@@ -9,7 +9,7 @@ export function AppliedFilterChips({ search }: { search: CurrentSearch }) {
   if (entries.length === 0) return null;
 
   return (
-    <ChipGroup>
+    <ChipRow>
       {entries.map(({ label, filter }) => (
         <RemovableChip
           key={label}
@@ -17,6 +17,6 @@ export function AppliedFilterChips({ search }: { search: CurrentSearch }) {
           onRemove={() => refineSearch(search, subtractFilters(search.appliedFilters, filter))}
         />
       ))}
-    </ChipGroup>
+    </ChipRow>
   );
 }

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { EmptyStateView } from '@/shared/components/EmptyStateView';
 
 export function NoResults({ keywords }: { keywords: string }) {
   return (
-    <EmptyState
+    <EmptyStateView
       illustration={magnifyingGlass}
       title="No foods match — try fewer filters"
       message="Seen it in a store? Send us a photo and we’ll look into adding it."
@@ -17,6 +17,6 @@ export function NoResults({ keywords }: { keywords: string }) {
         icon={Camera}
         onPress={() => router.push({ pathname: '/requests/new', params: { name: keywords } })}
       />
-    </EmptyState>
+    </EmptyStateView>
   );
 }

@@ -1,7 +1,7 @@
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 
-import { Chip, ChipGroup } from '@/shared/components/Chip';
+import { Chip, ChipRow } from '@/shared/components/Chip';
 import { BENEFIT_ICONS } from '@/shared/constants/labels';
 
 import { startSearch } from '../../lib/startSearch';
@@ -15,10 +15,10 @@ const SUGGESTIONS = [
 
 export function SuggestionChips() {
   return (
-    <ChipGroup>
+    <ChipRow>
       {SUGGESTIONS.map(({ query, icon }) => (
         <Chip key={query} label={query} icon={icon} onPress={() => startSearch(query)} />
       ))}
-    </ChipGroup>
+    </ChipRow>
   );
 }

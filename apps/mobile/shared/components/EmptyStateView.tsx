@@ -8,7 +8,7 @@ import { mergeClassNames } from '@/shared/lib/mergeClassNames';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationSource } from './Illustration';
 
-interface EmptyStateProps extends PropsWithChildren {
+interface EmptyStateViewProps extends PropsWithChildren {
   illustration: IllustrationSource;
   title: string;
   message?: string;
@@ -16,13 +16,13 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 /** Explains why there is no content; `children` are its buttons. Render it in a scroll view. */
-export function EmptyState({
+export function EmptyStateView({
   illustration,
   title,
   message,
   tone = 'green',
   children,
-}: EmptyStateProps) {
+}: EmptyStateViewProps) {
   const isCompact = useIsCompactLayout();
 
   return (

@@ -21,7 +21,7 @@ const FONTS = {
   PlusJakartaSans_800ExtraBold,
 };
 
-export function RootNavigator() {
+export function RootStack() {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   // After a font error, the app starts with the system font.
   const isReady = areFontsLoaded || fontError !== null;

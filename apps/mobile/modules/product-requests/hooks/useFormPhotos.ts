@@ -9,7 +9,7 @@ import { showErrorToast } from '@/shared/lib/toast';
 import type { RequestFormValues } from '../lib/requestForm';
 import { getInterruptedRequest, setInterruptedRequest } from '../stores/interruptedRequestStore';
 
-export interface PhotoCapture {
+export interface FormPhotos {
   photoUris: string[];
   isCapturing: boolean;
   isPermissionDenied: boolean;
@@ -19,11 +19,11 @@ export interface PhotoCapture {
 }
 
 /** Edits the form's `photoUris`. A photo's file is deleted on removal and when the form closes. */
-export function usePhotoCapture({
+export function useFormPhotos({
   control,
   getValues,
   setValue,
-}: UseFormReturn<RequestFormValues>): PhotoCapture {
+}: UseFormReturn<RequestFormValues>): FormPhotos {
   const { camera, reportError } = usePlatformServices();
   const photoUris = useWatch({ control, name: 'photoUris' });
   const setPhotoUris = (uris: string[]) => setValue('photoUris', uris, { shouldDirty: true });

@@ -6,7 +6,7 @@ import { mergeClassNames } from '@/shared/lib/mergeClassNames';
 
 import { AppText, MAX_FONT_SCALE } from './AppText';
 
-export interface TextFieldProps extends ComponentProps<typeof TextInput> {
+export interface TextInputFieldProps extends ComponentProps<typeof TextInput> {
   label: string;
   error?: string;
   hint?: string;
@@ -15,7 +15,7 @@ export interface TextFieldProps extends ComponentProps<typeof TextInput> {
 }
 
 /** A labeled input. `className` styles the whole field; other props go to the `TextInput`. */
-export function TextField({
+export function TextInputField({
   label,
   error,
   hint,
@@ -24,7 +24,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps) {
+}: TextInputFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
   const message = error ?? hint;

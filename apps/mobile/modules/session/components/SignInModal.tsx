@@ -20,7 +20,7 @@ import { getSignInErrorMessage, useSignIn } from '../hooks/useSignIn';
 import { resolveSignInRequests } from '../lib/signInRequest';
 import { MemberBenefitsCard } from './MemberBenefitsCard';
 
-export function SignInScreen() {
+export function SignInModal() {
   const { SignInButton } = usePlatformServices();
   const paddingBottom = useBottomInset();
   const signIn = useSignIn();
