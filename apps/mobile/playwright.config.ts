@@ -32,7 +32,11 @@ const servers: PlaywrightTestConfig['webServer'] = [
   {
     name: 'App',
     // Metro's cache ignores environment variables, so --clear is what applies the API address.
-    command: `npx expo export --clear --platform web dev && npx serve dev/dist --single --no-clipboard --listen ${APP_PORT}`,
+    command: [
+      // Expo reads the project path only after an option that takes a single value.
+      'npx expo export --clear --platform web --output-dir dist dev',
+      `npx serve dev/dist --single --no-clipboard --listen ${APP_PORT}`,
+    ].join(' && '),
     env: { EXPO_PUBLIC_API_URL: apiUrl, NO_UPDATE_CHECK: '1' },
     url: appUrl,
     timeout: 600_000,
