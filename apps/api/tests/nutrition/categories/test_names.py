@@ -117,7 +117,7 @@ def test_brand_names_the_food_when_the_nutrients_rule_out_the_flavor():
 
 @pytest.mark.parametrize("name", ["CRÈME FRAÎCHE", "creme fraiche", "Creme-Fraiches"])
 def test_case_accents_and_plurals_are_ignored(name):
-    assert classify_name(name) == "Sour cream and mascarpone"
+    assert classify_name(name) == "Sour cream"
 
 
 @pytest.mark.parametrize(

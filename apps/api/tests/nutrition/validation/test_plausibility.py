@@ -40,9 +40,7 @@ def test_oil_spray_rounded_to_zero_loses_its_fat():
 
 
 def test_regular_product_with_the_energy_of_a_light_one_loses_every_value():
-    nutrients = validate_label(
-        "Sour cream and mascarpone", name="Sour Cream", energy_kcal=60, sodium_mg=15
-    )
+    nutrients = validate_label("Sour cream", name="Sour Cream", energy_kcal=60, sodium_mg=15)
 
     assert nutrients.values == NutrientValues()
 
@@ -50,7 +48,7 @@ def test_regular_product_with_the_energy_of_a_light_one_loses_every_value():
 @pytest.mark.parametrize(
     ("category_name", "name", "macronutrients"),
     [
-        ("Sour cream and mascarpone", "Fat Free Sour Cream", (62, 0, 12, 3)),
+        ("Sour cream", "Fat Free Sour Cream", (62, 0, 12, 3)),
         ("Hard cheese", "Fat Free Cheddar", (143, 0, 4, 29)),
         ("Soda", "Diet Cola", (0, 0, 0, 0)),
         ("Hard and novelty candy", "Sugar-Free Hard Candy", (230, 0, 97, 0)),
@@ -167,3 +165,11 @@ def test_minor_ingredient_does_not_contradict_a_zero(field_name, ingredients):
 )
 def test_look_alike_ingredient_does_not_contradict_a_zero(field_name, ingredients):
     assert validate_label(ingredients=ingredients, **{field_name: 0}).rejections == ()
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [("Roasted & Salted Cashews", None), ("Unsalted Cashews", 0), ("Un-Salted Cashews", 0)],
+)
+def test_salt_in_the_name_contradicts_zero_sodium(name, expected):
+    assert validate_label("Cashews", name=name, sodium_mg=0).values.sodium_mg == expected

@@ -17,7 +17,7 @@ from shelflight.nutrition.validation.rejections import (
 )
 
 _LEADING_TEXT_LENGTH = 200
-_SUGAR_MARGIN_G = 0.7
+_SUGAR_MARGIN_G = 0.3
 _INNERMOST_BRACKETS_PATTERN = re.compile(r"[(\[][^()\[\]]*(?:[)\]]|$)")
 # "Contains 2% or less of" and "less than 2% of" end the leading ingredients.
 _MINOR_INGREDIENTS_PATTERN = re.compile(r"\bless\b.*", re.IGNORECASE | re.DOTALL)
@@ -29,6 +29,7 @@ class _ZeroEvidence:
     leading_count: int
     rich_ingredients: Terms
     look_alikes: Terms = frozenset()
+    name_terms: Terms = frozenset()
 
 
 @dataclass(frozen=True, slots=True)
@@ -104,12 +105,24 @@ def check_zeros(nutrients: ValidatedNutrients, label: ProductLabel) -> Validated
         return nutrients
     leading_count = max(evidence.leading_count for evidence in evidence_by_field.values())
     endings = _collect_ingredient_endings(label.ingredients, leading_count)
-    for field_name, evidence in evidence_by_field.items():
-        for terms in endings[: evidence.leading_count]:
-            if terms & evidence.rich_ingredients and not terms & evidence.look_alikes:
-                reason = RejectionReason.CONTRADICTED_BY_INGREDIENTS
-                nutrients = nutrients.reject_fields([field_name], reason)
-    return nutrients
+    name_terms = collect_terms(split_words(label.name))
+    field_names = [
+        field_name
+        for field_name, evidence in evidence_by_field.items()
+        if _contradicts_zero(evidence, name_terms, endings)
+    ]
+    return nutrients.reject_fields(field_names, RejectionReason.CONTRADICTED_BY_INGREDIENTS)
+
+
+def _contradicts_zero(
+    evidence: _ZeroEvidence, name_terms: set[str], ingredient_endings: list[set[str]]
+) -> bool:
+    if name_terms & evidence.name_terms and not name_terms & evidence.look_alikes:
+        return True
+    return any(
+        terms & evidence.rich_ingredients and not terms & evidence.look_alikes
+        for terms in ingredient_endings[: evidence.leading_count]
+    )
 
 
 def _is_low_amount_explained(field_name: str, label: ProductLabel) -> bool:

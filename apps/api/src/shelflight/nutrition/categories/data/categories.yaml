@@ -47,7 +47,8 @@ categories:
     Greek yogurt: { energy: [40, 220], sugar_floor: 1 }
     Plant-based yogurt: { energy: [30, 240] }
     Yogurt drinks and buttermilk: { energy: [20, 130] }
-    Sour cream and mascarpone: { energy: [55, 480], carbs: [0, 22], protein: [0, 12], energy_floor: 100 }
+    Mascarpone and clotted cream: { energy: [220, 650], carbs: [0, 22], protein: [0, 12] }
+    Sour cream: { energy: [55, 480], carbs: [0, 22], protein: [0, 12], energy_floor: 120 }
     Cream and half and half: { energy: [45, 620], carbs: [0, 18], protein: [0, 8], energy_floor: 90 }
     Whipped topping: { energy: [80, 450] }
   Cheese:
@@ -144,7 +145,7 @@ categories:
     Fresh and frozen fruit: { energy: [20, 150], fat: [0, 7], protein: [0, 4], sodium: [0, 80], sugar_share: 0.2 }
     Canned fruit: { energy: [18, 160], fat: [0, 2], protein: [0, 3], sugar_share: 0.3 }
     Applesauce and fruit purees: { energy: [30, 130], protein: [0, 4], sugar_share: 0.3 }
-    Dried fruit: { energy: [150, 430], fat: [0, 13], carbs: [35, 100], sugar_share: 0.25 }
+    Dried fruit: { energy: [150, 430], fat: [0, 13], carbs: [35, 100], sugar_share: 0.3 }
     Fruit chips: { energy: [280, 720], sugar_share: 0.05 }
   Vegetables:
     Corn: { energy: [25, 170], carbs: [5, 36] }
@@ -210,7 +211,7 @@ categories:
     Deli side salads: { energy: [55, 340], sodium_floor: 40 }
     Chicken, egg and seafood salad: { energy: [70, 420], protein: [4, 25], sodium_floor: 100 }
   Meat:
-    Bacon: { energy: [100, 750], protein: [5, 60], carbs: [0, 22], sodium_floor: 200 }
+    Bacon: { energy: [100, 750], fat: [2, 80], protein: [5, 60], carbs: [0, 22], sodium_floor: 200 }
     Ham: { energy: [65, 400], protein: [9, 45], carbs: [0, 16], sodium_floor: 350 }
     Deli beef and bologna: { energy: [70, 400], protein: [7, 38], carbs: [0, 18], sodium_floor: 100 }
     Salami and cured meats: { energy: [130, 620], protein: [10, 48], carbs: [0, 12], sodium_floor: 400 }
@@ -640,7 +641,9 @@ families:
   - flavors: cream
     unless: ready to drink
     rules:
-      - category: Sour cream and mascarpone
+      - category: Mascarpone and clotted cream
+        flavors: clotted cream, devon cream
+      - category: Sour cream
         nouns: creme fraiche, crema, labneh, labne
         flavors: sour cream, soured cream
       - category: Cream and half and half
@@ -690,7 +693,7 @@ families:
         nouns: cream cheese spread
         flavors: cream cheese, neufchatel, soft cheese
         unless: mascarpone, brie, camembert, semi soft
-      - category: Sour cream and mascarpone
+      - category: Mascarpone and clotted cream
         flavors: mascarpone
       - category: Cottage cheese and ricotta
         flavors: ricotta, requeson
@@ -764,6 +767,7 @@ families:
       - category: Protein bars
         unless: confection
   - nouns: grits, polenta
+    unless: shrimp, sausage
     rules:
       - category: Oatmeal and hot cereal
       - category: Cooked rice and grains
@@ -894,6 +898,7 @@ families:
         keywords: rising
       - category: Cakes and brownies
   - nouns: brownie, blondie
+    unless: mix
     rules:
       - category: Cakes and brownies
   - nouns: donut, doughnut, paczki, cruller, apple fritter, beignet, donette
@@ -1330,6 +1335,7 @@ families:
       - category: Sandwiches and wraps
   - nouns: burrito, enchilada, chimichanga, quesadilla, tamale, taquito, flauta, pupusa
     flavors: taco, fajita, nachos
+    unless: masa para, masa for
     rules:
       - category: Breakfast sandwiches
         keywords: breakfast, egg
@@ -1488,6 +1494,7 @@ families:
   - nouns: bologna, pastrami, mortadella, liverwurst, braunschweiger, head cheese, olive loaf,
       souse, lunch meat, lunchmeat, cold cut, pork roll, pickle loaf, pimento loaf, ham cheese loaf
     flavors: roast beef, corned beef
+    unless: gravy, broth
     rules:
       - category: Meat substitutes
         keywords: *meatless
@@ -1498,7 +1505,7 @@ families:
         nouns: pate, potted meat, ham spread, rillettes, terrine, liver mousse
       - category: Canned meat
   - flavors: bacon, rasher, lardon, salt pork
-    unless: scallop, scramble, egg, kit
+    unless: scallop, scramble, egg, kit, tenderloin
     rules:
       - category: Meat substitutes
         keywords: *meatless
@@ -1541,7 +1548,7 @@ families:
         flavors: tuna, albacore
       - category: Canned and smoked fish
         flavors: lox, gravlax
-        keywords: smoked, nova, canned, tinned, in water, in oil, in brine
+        keywords: smoked, nova, stock fish, canned, tinned, in water, in oil, in brine
       - category: Fish fillets
       - category: Breaded seafood and fish cakes
   - nouns: chicken nugget, popcorn chicken, chicken fries
@@ -1733,6 +1740,8 @@ families:
         keywords: almond
       - category: Extracts and colorings
         keywords: vanilla, color
+      - category: Herbs and spices
+        keywords: garlic paste, ginger paste, turmeric paste
       - category: Cooking pastes
 
   # Pickles and olives
@@ -1901,7 +1910,7 @@ families:
       - category: Dessert sauces and syrups
         keywords: caramel, fudge, chocolate, butterscotch, strawberry, dessert, marshmallow,
           pineapple
-  - nouns: baking powder, baking soda, yeast, pectin, xanthan gum, guar gum, cream tartar,
+  - nouns: nutritional flakes, baking powder, baking soda, yeast, pectin, xanthan gum, guar gum, cream tartar,
       bicarbonate soda, unflavored gelatin, egg replacer, wheat gluten
     rules:
       - category: Leaveners and thickeners

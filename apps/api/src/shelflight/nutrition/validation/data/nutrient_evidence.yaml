@@ -5,7 +5,8 @@
 #   negligible_amount   An amount per 100 g below this counts as zero.
 #   rich_ingredients    Ingredients that hold much of the nutrient, by their last one or two words.
 #   leading_count       The number of first ingredients to search for a rich one.
-#   look_alikes         Endings that are not a rich ingredient.
+#   name_terms          Terms in the name that contradict a zero too.
+#   look_alikes         Terms that cancel a rich ingredient or a name term.
 zeros:
   fat_g:
     negligible_amount: 0.05
@@ -27,7 +28,8 @@ zeros:
     negligible_amount: 5
     leading_count: 3
     rich_ingredients: &salt salt, salted, brine, soy sauce, baking soda, monosodium glutamate
-    look_alikes: no salt, added salt, mineral salt
+    look_alikes: no salt, added salt, mineral salt, no sea salt, un salted, non salted, not salted
+    name_terms: salted, sea salt
   cholesterol_mg:
     negligible_amount: 0.5
     leading_count: 1
