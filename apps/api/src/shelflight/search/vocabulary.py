@@ -1,7 +1,6 @@
 """The words of the catalog, and spelling correction against them."""
 
 from collections import Counter
-from string import ascii_lowercase
 
 from rapidfuzz.distance import OSA
 from sqlalchemy import Integer, Text, any_, exists, func, insert, literal, select
@@ -9,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from shelflight.models.search_word import SearchWord
+from shelflight.nutrition.ingredients.spelling import list_single_edits
 from shelflight.search.parsing.filter_spelling import get_max_edit_count
 from shelflight.search.terms import normalize_token
 
@@ -40,7 +40,7 @@ def correct_word(session: Session, word: str) -> str:
         return word
     # An edit leaves a short word with too few of its trigrams to be found by them.
     is_candidate = (
-        SearchWord.word == any_(literal(_list_single_edits(word), ARRAY(Text)))
+        SearchWord.word == any_(literal(list_single_edits(word), ARRAY(Text)))
         if max_edit_count == 1
         else SearchWord.word.bool_op("%")(word)
     )
@@ -51,15 +51,3 @@ def correct_word(session: Session, word: str) -> str:
         if (edit_count := OSA.distance(word, candidate)) <= max_edit_count
     ]
     return max(scored_candidates)[1] if scored_candidates else word
-
-
-def _list_single_edits(word: str) -> list[str]:
-    """Return `word` with each possible deletion, transposition, substitution and insertion."""
-    edits = set()
-    for index in range(len(word) + 1):
-        head, tail = word[:index], word[index:]
-        edits.add(head + tail[1:])
-        edits.add(head + tail[:2][::-1] + tail[2:])
-        edits.update(head + letter + tail[1:] for letter in ascii_lowercase)
-        edits.update(head + letter + tail for letter in ascii_lowercase)
-    return list(edits)

@@ -6,8 +6,8 @@ from shelflight.catalog_import.numbers import parse_optional_number
 from shelflight.catalog_import.open_food_facts.schema import DumpProduct
 from shelflight.nutrition.enums import ServingUnit
 from shelflight.nutrition.label import NutrientValues
+from shelflight.nutrition.validation.energy import KILOJOULES_PER_KCAL
 
-KILOJOULES_PER_KILOCALORIE = 4.184
 MILLIGRAMS_PER_GRAM = 1000
 SODIUM_MILLIGRAMS_PER_SALT_GRAM = 400
 
@@ -29,7 +29,7 @@ def read_nutrients(product: DumpProduct) -> NutrientValues:
     )
     return NutrientValues(
         energy_kcal=amounts.get(
-            "energy-kcal", convert_amount(kilojoule_name, 1 / KILOJOULES_PER_KILOCALORIE)
+            "energy-kcal", convert_amount(kilojoule_name, 1 / KILOJOULES_PER_KCAL)
         ),
         fat_g=amounts.get("fat"),
         sat_fat_g=amounts.get("saturated-fat"),

@@ -101,7 +101,8 @@ def _extract_stems(word: str) -> Words:
 
 def _find_similar_term(word: str) -> str | None:
     """Return the term word within one edit of `word`, if any. Allergen words take precedence."""
-    terms = [_TERM_WORDS_BY_FORM[form] for form in _TERM_WORDS_BY_FORM.keys() & _list_edits(word)]
+    forms = _TERM_WORDS_BY_FORM.keys() & list_single_edits(word)
+    terms = [_TERM_WORDS_BY_FORM[form] for form in forms]
     return min(
         # An edit of the first letter usually gives an unrelated word: "custard" and "mustard".
         (term for term in terms if term[0] == word[0] or term in SPELLING.stems),
@@ -110,7 +111,7 @@ def _find_similar_term(word: str) -> str | None:
     )
 
 
-def _list_edits(word: str) -> list[str]:
+def list_single_edits(word: str) -> list[str]:
     """List the results of one deletion, transposition, substitution or insertion in `word`."""
     edits = []
     for index in range(len(word) + 1):

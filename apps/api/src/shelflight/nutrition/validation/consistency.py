@@ -7,6 +7,7 @@ from shelflight.nutrition.enums import ServingUnit
 from shelflight.nutrition.label import ProductLabel
 from shelflight.nutrition.validation.energy import (
     FAT_KCAL_PER_G,
+    KILOJOULES_PER_KCAL,
     estimate_energy,
     estimate_fiber_energy,
     estimate_minimum_energy,
@@ -35,7 +36,6 @@ _GRAM_ROUNDING_ERROR = 0.5
 _KCAL_ROUNDING_ERROR = 5 + _GRAM_ROUNDING_ERROR * FAT_KCAL_PER_G
 _ENERGY_MARGIN_KCAL = 15
 _ENERGY_MARGIN_RATIO = 0.2
-_KILOJOULES_PER_KCAL = 4.184
 
 
 # Classification and then validation check the same label.
@@ -114,7 +114,7 @@ def _check_energy(nutrients: ValidatedNutrients, label: ProductLabel) -> Validat
 
 
 def _select_suspect_fields(stated_kcal: float, estimated_kcal: float) -> tuple[str, ...]:
-    if _is_near(stated_kcal / _KILOJOULES_PER_KCAL, estimated_kcal, tolerance=0.03):
+    if _is_near(stated_kcal / KILOJOULES_PER_KCAL, estimated_kcal, tolerance=0.03):
         return ("energy_kcal",)
     if stated_kcal > 2 * estimated_kcal:
         # The other values may all be per serving.

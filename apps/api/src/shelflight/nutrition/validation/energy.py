@@ -4,6 +4,7 @@ import re
 
 from shelflight.nutrition.label import NutrientValues, ProductLabel
 
+KILOJOULES_PER_KCAL = 4.184
 FAT_KCAL_PER_G = 9
 _CARBOHYDRATE_KCAL_PER_G = 4
 _PROTEIN_KCAL_PER_G = 4
