@@ -1,4 +1,5 @@
-import { ALLERGEN_LABELS, BENEFIT_LABELS, DIET_LABELS } from '@/shared/constants/labels';
+import { formatAllergens } from '@/modules/products/lib/allergenWarnings';
+import { BENEFIT_LABELS, DIET_LABELS } from '@/shared/constants/labels';
 import { formatAmount } from '@/shared/lib/formatting';
 import type { SearchFilters } from '@/shared/lib/generated';
 
@@ -21,7 +22,7 @@ export function listFilterEntries(filters: SearchFilters): FilterEntry[] {
 
   return [
     ...exclude.map((allergen) => ({
-      label: `No ${ALLERGEN_LABELS[allergen].toLowerCase()}`,
+      label: `No ${formatAllergens([allergen])}`,
       filter: { exclude: [allergen] },
     })),
     ...diet.map((name) => ({ label: DIET_LABELS[name], filter: { diet: [name] } })),

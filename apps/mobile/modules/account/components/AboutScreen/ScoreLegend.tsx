@@ -1,20 +1,21 @@
 import { View } from 'react-native';
 
 import { TrafficLightDot } from '@/modules/products/components/TrafficLightDot';
+import { LEVEL_LABELS } from '@/modules/products/lib/trafficLights';
 import { AppText } from '@/shared/components/AppText';
 import { colorTokens } from '@/shared/constants/tokens';
 import { formatCount } from '@/shared/lib/formatting';
 
 const LEVEL_POINTS = [
-  { level: 'green', label: 'Low', points: 0 },
-  { level: 'amber', label: 'Medium', points: 1 },
-  { level: 'red', label: 'High', points: 2 },
+  { level: 'green', points: 0 },
+  { level: 'amber', points: 1 },
+  { level: 'red', points: 2 },
 ] as const;
 
 export function ScoreLegend() {
   return (
     <View className="flex-row flex-wrap gap-2 py-1">
-      {LEVEL_POINTS.map(({ level, label, points }) => (
+      {LEVEL_POINTS.map(({ level, points }) => (
         <View
           key={level}
           accessible
@@ -23,7 +24,7 @@ export function ScoreLegend() {
         >
           <TrafficLightDot level={level} size={20} />
           <AppText variant="footnote" style={{ color: colorTokens[level].text }}>
-            {label}
+            {LEVEL_LABELS[level]}
           </AppText>
           <AppText variant="callout" weight="bold" style={{ color: colorTokens[level].text }}>
             {formatCount(points, 'point')}

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useWatch } from 'react-hook-form';
 
+import { formatAllergens } from '@/modules/products/lib/allergenWarnings';
 import { useDefaultExclusions } from '@/modules/session/stores/sessionStore';
 import { Notice } from '@/shared/components/Notice';
-import { ALLERGEN_LABELS, ALLERGEN_OPTION_LABELS, DIET_LABELS } from '@/shared/constants/labels';
-import { formatList } from '@/shared/lib/formatting';
+import { ALLERGEN_OPTION_LABELS, DIET_LABELS } from '@/shared/constants/labels';
 
 import type { FiltersFormControl } from '../../lib/filtersForm';
 import { FilterSection } from './FilterSection';
@@ -12,16 +12,16 @@ import { ToggleChipsField } from './ToggleChipsField';
 
 function RemovedDefaultsNotice({ control }: { control: FiltersFormControl }) {
   const exclusions = useWatch({ control, name: 'exclude' });
-  const removedNames = useDefaultExclusions()
-    .filter((allergen) => !exclusions.includes(allergen))
-    .map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase());
-  if (removedNames.length === 0) return null;
+  const removedAllergens = useDefaultExclusions().filter(
+    (allergen) => !exclusions.includes(allergen),
+  );
+  if (removedAllergens.length === 0) return null;
 
   return (
     <Notice
       tone="amber"
       icon={TriangleAlert}
-      title={`Foods with ${formatList(removedNames)} will show`}
+      title={`Foods with ${formatAllergens(removedAllergens)} will show`}
       message="For this search only"
     />
   );
