@@ -1,5 +1,6 @@
 import { registerApp } from '@/shell/registerApp';
 
+import './browserPreview.css';
 import { devCamera } from './camera/devCamera';
 import { devTokenStorage } from './devTokenStorage';
 import { getDevApiUrl } from './getDevApiUrl';

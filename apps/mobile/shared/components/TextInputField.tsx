@@ -50,7 +50,7 @@ export function TextInputField({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           // No line height: on iOS it moves the text of a single-line input off center.
           className={mergeClassNames(
-            'min-h-[46px] min-w-0 flex-1 px-3 py-2 font-sans text-[16px] text-ink-primary outline-none',
+            'min-h-[46px] min-w-0 flex-1 px-3 py-2 font-sans text-[16px] text-ink-primary',
             inputProps.multiline && 'min-h-32 py-3',
           )}
           onFocus={(event) => {

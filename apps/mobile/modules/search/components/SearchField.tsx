@@ -44,7 +44,7 @@ export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps) 
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colorTokens.ink.placeholder}
         cursorColor={colorTokens.brand.action}
-        className="min-h-12 min-w-0 flex-1 px-2.5 py-0 font-sans text-[16px] text-ink-primary outline-none"
+        className="min-h-12 min-w-0 flex-1 px-2.5 py-0 font-sans text-[16px] text-ink-primary"
       />
       {text !== '' && (
         <IconButton icon={X} iconSize={18} accessibilityLabel="Clear text" onPress={clearText} />
